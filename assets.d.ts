@@ -1,0 +1,7 @@
+/// <reference types="expo/types" />
+/// <reference types="nativewind/types" />
+
+declare module '*.xlsx' {
+  const assetModuleId: number;
+  export default assetModuleId;
+}
