@@ -1,0 +1,10 @@
+export const MAX_ROW_COUNT = 1_048_576;
+export const MAX_COLUMN_COUNT = 16_384;
+export const MAX_CELL_TEXT_LENGTH = 32_767;
+export const MAX_SHEET_NAME_LENGTH = 31;
+export const MAX_CHANGED_CELL_COUNT = 250_000;
+export const MAX_UNDO_ENTRY_COUNT = 50;
+
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const LARGE_FILE_BYTES = 30 * BYTES_PER_MEGABYTE;
+export const MAX_FILE_BYTES = 300 * BYTES_PER_MEGABYTE;
