@@ -1,0 +1,8 @@
+import '@expo/metro-runtime';
+import './textInputState';
+
+import { registerApp } from '@/registerApp';
+
+import { createBrowserServices } from './browserServices';
+
+registerApp(createBrowserServices());

@@ -1,0 +1,50 @@
+import { createStore, del, get, keys, promisifyRequest, set, update } from 'idb-keyval';
+
+import type { FileStore } from './fileStore';
+
+const createBlob = (bytes: Uint8Array): Blob => new Blob([bytes.slice()]);
+
+const readBlob = async (blob: Blob | Response): Promise<Uint8Array> =>
+  new Uint8Array(await blob.arrayBuffer());
+
+/** Stores each file as a list of blobs, so that an append does not copy the earlier bytes. */
+export const createIndexedDbFileStore = (): FileStore => {
+  const database = createStore('cellshot', 'files');
+
+  const findBlob = async (key: string): Promise<Blob | undefined> => {
+    const chunks = await get<Blob[]>(key, database);
+    return chunks && new Blob(chunks);
+  };
+
+  return {
+    readFile: async (key) => {
+      const blob = await findBlob(key);
+      return blob && readBlob(blob);
+    },
+    writeFile: (key, bytes) => set(key, [createBlob(bytes)], database),
+    appendFile: (key, bytes) =>
+      update<Blob[]>(key, (chunks = []) => [...chunks, createBlob(bytes)], database),
+    moveFile: (sourceKey, destinationKey) =>
+      database('readwrite', async (files) => {
+        const chunks: unknown = await promisifyRequest(files.get(sourceKey));
+        if (!chunks) throw new Error(`file ${sourceKey} does not exist`);
+        files.delete(sourceKey);
+        files.put(chunks, destinationKey);
+        await promisifyRequest(files.transaction);
+      }),
+    deleteFile: (key) => del(key, database),
+    listKeys: async (prefix) =>
+      (await keys<string>(database)).filter((key) => key.startsWith(prefix)),
+    getFileSize: async (key) => (await findBlob(key))?.size ?? null,
+    getUri: async (key) => {
+      const blob = await findBlob(key);
+      if (!blob) throw new Error(`file ${key} does not exist`);
+      return URL.createObjectURL(blob);
+    },
+    readUri: async (uri) => readBlob(await fetch(uri)),
+    computeHash: async (bytes) => {
+      const digest = new Uint8Array(await crypto.subtle.digest('SHA-1', bytes.slice()));
+      return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
+    },
+  };
+};
