@@ -1,0 +1,1 @@
+export { WorkbookLayout as default } from '@/screens/WorkbookLayout';

@@ -1,0 +1,44 @@
+import { expect, test as baseTest } from '@playwright/test';
+
+const LOCAL_URL_PATTERN = /^(blob|data):/;
+
+/**
+ * Playwright scrolls a control into view while its bottom sheet is still sliding in. That displaces
+ * containers with `overflow: hidden`, which a finger cannot scroll.
+ */
+const preventClippedScrolling = (): void => {
+  document.addEventListener(
+    'scroll',
+    ({ target }) => {
+      if (target instanceof HTMLDivElement && getComputedStyle(target).overflow === 'hidden') {
+        target.scrollTo(0, 0);
+      }
+    },
+    { capture: true },
+  );
+};
+
+/** Playwright's `test`, which also fails on a console error or a request that leaves the server. */
+export const test = baseTest.extend({
+  page: async ({ page, baseURL }, runTest) => {
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      if (message.type() === 'error') errors.push(message.text());
+    });
+    page.on('request', (request) => {
+      const url = request.url();
+      if (!url.startsWith(`${baseURL}/`) && !LOCAL_URL_PATTERN.test(url))
+        errors.push(`request to ${url}`);
+    });
+    // Disconnects Metro's sockets, so that editing a file does not reload a running test.
+    await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+    await page.addInitScript(preventClippedScrolling);
+
+    await runTest(page);
+
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,15 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While `isEnabled`, Android's back button calls `onPress`. The handler enabled last has priority. */
+export const useBackButton = (isEnabled: boolean, onPress: () => void): void => {
+  const handlePress = useEffectEvent(onPress);
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handlePress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled]);
+};
