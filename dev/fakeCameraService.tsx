@@ -1,35 +1,68 @@
 import { Image } from 'expo-image';
-import { type ReactNode, useEffect, useImperativeHandle, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { CameraService, CameraViewProps } from '@/services/camera';
 
-const drawScene = (sceneIndex: number): string => {
-  const canvas = Object.assign(document.createElement('canvas'), { width: 1920, height: 1440 });
-  const context = canvas.getContext('2d');
-  if (!context) throw new Error('canvas has no 2d context');
-  context.fillStyle = '#bae6fd';
-  context.fillRect(0, 0, 1920, 1440);
-  context.fillStyle = `hsl(${sceneIndex * 47} 40% 45%)`;
-  context.fillRect(300, 500, 1300, 940);
-  return canvas.toDataURL('image/jpeg');
+import { createSceneUri } from './camera/scenes';
+import { createJpegUri, drawOnWhiteCanvas } from './canvas';
+import { getFaultInjectionOptions } from './faultInjection';
+
+const CAPTURE_QUALITY = 0.9;
+
+/** Counts across camera views, so that a second batch continues with the next scene. */
+let captureCount = 0;
+
+const captureScene = async (sceneUri: string, zoom: number): Promise<string> => {
+  const context = await drawOnWhiteCanvas(sceneUri);
+  const { width, height } = context.canvas;
+  const offset = (1 - zoom) / 2;
+  context.drawImage(context.canvas, width * offset, height * offset, width * zoom, height * zoom);
+  return createJpegUri(context.canvas, CAPTURE_QUALITY);
 };
 
-const FakeCameraView = ({ ref, onStarted }: CameraViewProps): ReactNode => {
-  const [sceneIndex, setSceneIndex] = useState(0);
-  const sceneUri = useMemo(() => drawScene(sceneIndex), [sceneIndex]);
-  useEffect(onStarted, [onStarted]);
+const FakeCameraView = (props: CameraViewProps): ReactNode => {
+  const { ref, isActive, zoom, onStarted, onStopped } = props;
+  const [sceneUri, setSceneUri] = useState(() => createSceneUri(captureCount));
+  const reportState = useEffectEvent((isRunning: boolean) =>
+    isRunning ? onStarted() : onStopped(),
+  );
+  useEffect(
+    () => reportState(isActive && getFaultInjectionOptions().camera !== 'starting'),
+    [isActive],
+  );
+
   useImperativeHandle(ref, () => ({
     capturePhoto: async () => {
-      setSceneIndex(sceneIndex + 1);
-      return sceneUri;
+      if (getFaultInjectionOptions().camera === 'captureFails') {
+        throw new Error('FaultInjectionOptions.camera is captureFails');
+      }
+      const photoUri = await captureScene(sceneUri, zoom);
+      captureCount += 1;
+      setSceneUri(createSceneUri(captureCount));
+      return photoUri;
     },
+    focusAtPoint: async () => true,
   }));
-  return <Image source={sceneUri} style={StyleSheet.absoluteFill} />;
+
+  return (
+    <Image
+      source={sceneUri}
+      accessibilityLabel=""
+      style={[StyleSheet.absoluteFill, { transform: [{ scale: zoom }] }]}
+    />
+  );
 };
 
+const hasPermission = (): boolean => getFaultInjectionOptions().camera !== 'denied';
+
 export const fakeCameraService: CameraService = {
-  requestPermission: async () => true,
+  hasPermission,
+  requestPermission: async () => hasPermission(),
   openSystemSettings: async () => undefined,
+  getCapabilities: async () =>
+    getFaultInjectionOptions().camera === 'unavailable'
+      ? null
+      : { hasFlash: true, hasTorch: true, minZoom: 1, maxZoom: 8 },
   CameraView: FakeCameraView,
 };

@@ -1,16 +1,18 @@
 import { decode, encode, type RawImageData } from 'jpeg-js';
 import uniqueId from 'lodash/uniqueId';
-import { useEffect, useImperativeHandle } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 
-import type { CameraService, CameraViewProps } from '@/services/camera';
+import type { CameraHandle, CameraService, CameraViewProps } from '@/services/camera';
 import type { GalleryService, ImageService } from '@/services/images';
 
 import { createJpeg } from './createJpeg';
 
 export interface TestPhotoServices {
-  camera: CameraService & { requestPermission: jest.Mock<Promise<boolean>, []> };
+  camera: jest.Mocked<Omit<CameraService, 'CameraView'> & CameraHandle> & {
+    CameraView: jest.Mock<null, [CameraViewProps]>;
+  };
   gallery: jest.Mocked<GalleryService>;
-  images: ImageService;
+  images: jest.Mocked<ImageService>;
 }
 
 type Bitmap = RawImageData<Uint8Array>;
@@ -38,36 +40,49 @@ export const addTemporaryFile = (files: Map<string, Uint8Array>, bytes: Uint8Arr
   return uri;
 };
 
-/** The image service decodes and rotates real pixels. It ignores `maxSide`: test images are small. */
-export const createTestPhotoServices = (files: Map<string, Uint8Array>): TestPhotoServices => {
+const createTestCameraService = (files: Map<string, Uint8Array>): TestPhotoServices['camera'] => {
   let captureCount = 0;
-  const capturePhoto = async (): Promise<string> => {
-    captureCount += 1;
-    return addTemporaryFile(files, createJpeg(captureCount * 4));
+  const handle: jest.Mocked<CameraHandle> = {
+    capturePhoto: jest.fn().mockImplementation(async () => {
+      captureCount += 1;
+      return addTemporaryFile(files, createJpeg(captureCount * 4));
+    }),
+    focusAtPoint: jest.fn().mockResolvedValue(true),
   };
-  const CameraView = ({ ref, onStarted }: CameraViewProps): null => {
-    useImperativeHandle(ref, () => ({ capturePhoto }));
-    useEffect(onStarted, [onStarted]);
+  const TestCameraView = ({ ref, isActive, onStarted, onStopped }: CameraViewProps): null => {
+    const reportState = useEffectEvent(() => (isActive ? onStarted() : onStopped()));
+    useImperativeHandle(ref, () => handle);
+    useEffect(() => reportState(), [isActive]);
     return null;
   };
-
   return {
-    camera: {
-      requestPermission: jest.fn(async () => true),
-      openSystemSettings: jest.fn(async () => undefined),
-      CameraView,
-    },
-    gallery: {
-      pickPhotos: jest.fn().mockResolvedValue([]),
-      getPendingPhotos: jest.fn().mockResolvedValue([]),
-    },
-    images: {
-      renderJpeg: async (sourceUri, { rotation }) => {
-        let bitmap: Bitmap = decode(files.get(sourceUri) ?? [], { useTArray: true });
-        for (let degrees = 0; degrees < rotation; degrees += 90) bitmap = rotateClockwise(bitmap);
-        const temporaryUri = addTemporaryFile(files, new Uint8Array(encode(bitmap, 95).data));
-        return { temporaryUri, pixelWidth: bitmap.width, pixelHeight: bitmap.height };
-      },
-    },
+    ...handle,
+    hasPermission: jest.fn().mockReturnValue(true),
+    requestPermission: jest.fn().mockResolvedValue(true),
+    openSystemSettings: jest.fn().mockResolvedValue(undefined),
+    getCapabilities: jest
+      .fn()
+      .mockResolvedValue({ hasFlash: true, hasTorch: true, minZoom: 1, maxZoom: 8 }),
+    CameraView: jest.fn(TestCameraView),
   };
 };
+
+/** Decodes and rotates real JPEG pixels. It ignores `maxSide`, because test images are small. */
+const createTestImageService = (files: Map<string, Uint8Array>): jest.Mocked<ImageService> => ({
+  renderImage: jest.fn(async (sourceUri, { rotation }) => {
+    let bitmap: Bitmap = decode(files.get(sourceUri) ?? [], { useTArray: true });
+    for (let degrees = 0; degrees < rotation; degrees += 90) bitmap = rotateClockwise(bitmap);
+    const temporaryUri = addTemporaryFile(files, new Uint8Array(encode(bitmap, 95).data));
+    return { temporaryUri, pixelWidth: bitmap.width, pixelHeight: bitmap.height };
+  }),
+});
+
+/** The camera's shots are uniformly gray, with the levels 4, 8, 12 and so on. */
+export const createTestPhotoServices = (files: Map<string, Uint8Array>): TestPhotoServices => ({
+  camera: createTestCameraService(files),
+  gallery: {
+    pickPhotos: jest.fn().mockResolvedValue([]),
+    getPendingPhotos: jest.fn().mockResolvedValue([]),
+  },
+  images: createTestImageService(files),
+});

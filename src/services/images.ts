@@ -5,14 +5,22 @@ export interface GalleryService {
   getPendingPhotos: () => Promise<string[]>;
 }
 
+export const ROTATIONS = [0, 90, 180, 270] as const;
+
 /** Clockwise degrees. */
-export type Rotation = 0 | 90 | 180 | 270;
+export type Rotation = (typeof ROTATIONS)[number];
+
+/** `degrees` is a multiple of 90, and is negative for a counterclockwise turn. */
+export const addRotation = (rotation: Rotation, degrees: number): Rotation =>
+  ROTATIONS.at(((rotation + degrees) / 90) % ROTATIONS.length) ?? 0;
 
 export interface RenderOptions {
   /** The longest allowed side in px. A smaller image is not enlarged. */
   maxSide: number;
   /** Applied after the image's EXIF orientation. */
   rotation: Rotation;
+  /** A PNG keeps transparent pixels; in a JPEG they are white. */
+  format: 'jpeg' | 'png';
 }
 
 export interface RenderedImage {
@@ -22,6 +30,9 @@ export interface RenderedImage {
 }
 
 export interface ImageService {
-  /** Writes an upright JPEG without metadata. Rejects when `sourceUri` cannot be decoded. */
-  renderJpeg: (sourceUri: string, options: RenderOptions) => Promise<RenderedImage>;
+  /** Writes an upright image without metadata. Rejects when `sourceUri` cannot be decoded. */
+  renderImage: (sourceUri: string, options: RenderOptions) => Promise<RenderedImage>;
 }
+
+/** From 0 to 1. */
+export const JPEG_QUALITY = 0.8;
