@@ -4,6 +4,8 @@ import {
   type CellPosition,
   createRange,
   getBoundingRange,
+  getFirstCell,
+  isFirstCell,
   isSameRange,
   overlapsRange,
   type Range,
@@ -70,6 +72,14 @@ export const getCellArea = (sheet: Sheet, position: CellPosition): Range => {
   const cellRange = createRange(position);
   return findOverlappingMerges(sheet, cellRange)[0] ?? cellRange;
 };
+
+/** Whether `position` is in a merged area and is not its first cell, so that it is never shown. */
+export const isCoveredCell = (sheet: Sheet, position: CellPosition): boolean =>
+  !isFirstCell(getCellArea(sheet, position), position);
+
+/** Whether `range` is exactly one cell or one merged area. */
+export const isSingleArea = (sheet: Sheet, range: Range): boolean =>
+  isSameRange(range, getCellArea(sheet, getFirstCell(range)));
 
 /** The smallest range that contains `range` and cuts through no merged area. */
 export const expandToMerges = (sheet: Sheet, range: Range): Range => {

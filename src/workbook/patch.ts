@@ -27,16 +27,19 @@ export interface SheetCreation {
   overlaySheetId: string | null;
 }
 
-export interface SheetPatch {
-  sheetId: string;
-  /** Adds the sheet. The same `WorkbookPatch` must then list it in `sheetOrder`. */
-  creation?: SheetCreation;
+export interface SheetChanges {
   name?: string;
   cells?: CellPatchEntry[];
   rowHeights?: PatchEntry<number, number>[];
   columnWidths?: PatchEntry<number, number>[];
   merges?: PatchEntry<string, MergeEdit>[];
   pictures?: PatchEntry<string, PictureEdit>[];
+}
+
+export interface SheetPatch extends SheetChanges {
+  sheetId: string;
+  /** Adds the sheet. The same `WorkbookPatch` must then list it in `sheetOrder`. */
+  creation?: SheetCreation;
 }
 
 /** Plain JSON. Drafts store it, so a change to this shape needs a draft format migration. */
@@ -76,7 +79,7 @@ const applyCellEntries = (
   );
 };
 
-export const applySheetPatch = (sheet: Sheet, patch: SheetPatch): Sheet => ({
+export const applySheetPatch = (sheet: Sheet, patch: SheetChanges | SheetPatch): Sheet => ({
   ...sheet,
   name: patch.name ?? sheet.name,
   overlay: {
@@ -128,4 +131,27 @@ export const invertSheetPatch = ({ id, name, overlay }: Sheet, patch: SheetPatch
   columnWidths: readEntries(overlay.columnWidths, patch.columnWidths),
   merges: readEntries(overlay.merges, patch.merges),
   pictures: readEntries(overlay.pictures, patch.pictures),
+});
+
+const listEntries = <Key, Value>(map: ReadonlyMap<Key, Value>): PatchEntry<Key, Value>[] =>
+  [...map].map(([key, value]) => ({ key, value }));
+
+/** Returns the patch that recreates `sheet`, with all of its edits, after it has been deleted. */
+export const createRestoringPatch = ({
+  id,
+  name,
+  source,
+  tableNames,
+  overlay,
+}: Sheet): SheetPatch => ({
+  sheetId: id,
+  creation: { sourceId: source.id, tableNames, overlaySheetId: null },
+  name,
+  cells: [...overlay.cells].flatMap(([row, edits]) =>
+    [...edits].map(([column, edit]) => ({ row, column, edit })),
+  ),
+  rowHeights: listEntries(overlay.rowHeights),
+  columnWidths: listEntries(overlay.columnWidths),
+  merges: listEntries(overlay.merges),
+  pictures: listEntries(overlay.pictures),
 });

@@ -70,3 +70,45 @@ export const forEachCell = (range: Range, visitCell: (position: CellPosition) =>
     }
   }
 };
+
+export const intersectRanges = (first: Range, second: Range): Range | null =>
+  overlapsRange(first, second)
+    ? {
+        firstRow: Math.max(first.firstRow, second.firstRow),
+        firstColumn: Math.max(first.firstColumn, second.firstColumn),
+        lastRow: Math.min(first.lastRow, second.lastRow),
+        lastColumn: Math.min(first.lastColumn, second.lastColumn),
+      }
+    : null;
+
+export const shiftRange = (range: Range, rowOffset: number, columnOffset: number): Range => ({
+  firstRow: range.firstRow + rowOffset,
+  firstColumn: range.firstColumn + columnOffset,
+  lastRow: range.lastRow + rowOffset,
+  lastColumn: range.lastColumn + columnOffset,
+});
+
+export const isFirstCell = (range: Range, { row, column }: CellPosition): boolean =>
+  row === range.firstRow && column === range.firstColumn;
+
+/** The cells of `range`, in row-major order. */
+export const listCells = (range: Range): CellPosition[] => {
+  const positions: CellPosition[] = [];
+  forEachCell(range, (position) => positions.push(position));
+  return positions;
+};
+
+/** The first cell of `ranges` that satisfies `predicate`. No later cell is visited. */
+export const findCell = (
+  ranges: readonly Range[],
+  predicate: (position: CellPosition) => boolean,
+): CellPosition | undefined => {
+  for (const range of ranges) {
+    for (let row = range.firstRow; row <= range.lastRow; row += 1) {
+      for (let column = range.firstColumn; column <= range.lastColumn; column += 1) {
+        if (predicate({ row, column })) return { row, column };
+      }
+    }
+  }
+  return undefined;
+};

@@ -1,0 +1,71 @@
+import clamp from 'lodash/clamp';
+import createSequence from 'lodash/range';
+import sum from 'lodash/sum';
+
+import { getColumnWidth, getRowHeight } from '../geometry';
+import type { PatchEntry } from '../patch';
+import type { Range } from '../range';
+import { convertPixelsToColumnWidth, convertPixelsToPoints, convertPointsToPixels } from '../units';
+import type { Sheet } from '../workbook';
+
+/** The rows or the columns of a sheet. Lengths are in px. */
+export interface Dimension {
+  listIndexes: (range: Range) => number[];
+  /** Returns 0 for a hidden row or column. */
+  getLength: (sheet: Sheet, index: number) => number;
+  getMaxLength: (sheet: Sheet) => number;
+  convertToStoredUnit: (sheet: Sheet, length: number) => number;
+}
+
+export type IndexedLength = readonly [index: number, length: number];
+
+export const MIN_LENGTH = 1;
+
+const MAX_ROW_HEIGHT_POINTS = 409;
+const MAX_COLUMN_CHARACTER_COUNT = 255;
+const COLUMN_PADDING = 5;
+
+export const ROWS: Dimension = {
+  listIndexes: (range) => createSequence(range.firstRow, range.lastRow + 1),
+  getLength: getRowHeight,
+  getMaxLength: () => Math.floor(convertPointsToPixels(MAX_ROW_HEIGHT_POINTS)),
+  convertToStoredUnit: (_sheet, length) => convertPixelsToPoints(length),
+};
+
+export const COLUMNS: Dimension = {
+  listIndexes: (range) => createSequence(range.firstColumn, range.lastColumn + 1),
+  getLength: getColumnWidth,
+  getMaxLength: ({ source }) =>
+    MAX_COLUMN_CHARACTER_COUNT * source.styles.maxDigitWidth + COLUMN_PADDING,
+  convertToStoredUnit: ({ source }, length) =>
+    convertPixelsToColumnWidth(length, source.styles.maxDigitWidth),
+};
+
+/** Scales the rows or columns of `area` in proportion, to whole px that add up to `totalLength`. */
+export const scaleLengths = (
+  sheet: Sheet,
+  dimension: Dimension,
+  area: Range,
+  totalLength: number,
+): IndexedLength[] => {
+  const indexes = dimension.listIndexes(area);
+  const previousTotal = sum(indexes.map((index) => dimension.getLength(sheet, index)));
+  if (previousTotal === 0 || Math.round(previousTotal) === totalLength) return [];
+  let end = 0;
+  return indexes.map((index) => {
+    const start = end;
+    end += (dimension.getLength(sheet, index) * totalLength) / previousTotal;
+    const length = Math.round(end) - Math.round(start);
+    return [index, clamp(length, MIN_LENGTH, dimension.getMaxLength(sheet))];
+  });
+};
+
+/** The entries of the visible rows or columns that `lengths` change. An index's last length wins. */
+export const createSizeEntries = (
+  sheet: Sheet,
+  dimension: Dimension,
+  lengths: readonly IndexedLength[],
+): PatchEntry<number, number>[] =>
+  [...new Map(lengths)]
+    .filter(([index, length]) => ![0, length].includes(dimension.getLength(sheet, index)))
+    .map(([key, length]) => ({ key, value: dimension.convertToStoredUnit(sheet, length) }));
