@@ -1,0 +1,118 @@
+import sumBy from 'lodash/sumBy';
+
+import { yieldWhenDue } from '@/helpers/task';
+
+import { FileLimitError, UnsupportedFileError } from '../fileErrors';
+import { type CellPosition, containsCell, forEachCell, getFirstCell } from '../range';
+import { getSheet, type Workbook } from '../workbook';
+import { isContentEdited, listContentEdits } from './contentEdits';
+import { type FormulaIndex, getFormulaIndex, type IndexedFormula } from './formulaIndex';
+import type { RangeEntry } from './RangeIndex';
+
+/** The cells whose cached result no longer holds: column indexes by row index by sheet id. */
+export type StaleCells = ReadonlyMap<string, ReadonlyMap<number, ReadonlySet<number>>>;
+
+export const NO_STALE_CELLS: StaleCells = new Map();
+
+interface SheetCell extends CellPosition {
+  sheetId: string;
+}
+
+type Bucket = RangeEntry<IndexedFormula>[];
+
+interface Traversal {
+  workbook: Workbook;
+  indexes: FormulaIndex[];
+  staleCells: Map<string, Map<number, Set<number>>>;
+  /** The changed cells whose dependents have not been visited yet. */
+  pendingCells: SheetCell[];
+  /** The entries of each visited bucket that have not matched yet, so none matches twice. */
+  unmatchedEntries: Map<Bucket, Bucket>;
+}
+
+export const isCachedValueStale = (
+  staleCells: StaleCells,
+  sheetId: string,
+  { row, column }: CellPosition,
+): boolean => staleCells.get(sheetId)?.get(row)?.has(column) ?? false;
+
+export const countStaleCells = (staleCells: StaleCells): number =>
+  sumBy([...staleCells.values()], (rows) => sumBy([...rows.values()], (columns) => columns.size));
+
+const markCell = ({ staleCells }: Traversal, { sheetId, row, column }: SheetCell): void => {
+  const rows = staleCells.get(sheetId) ?? new Map<number, Set<number>>();
+  rows.set(row, (rows.get(row) ?? new Set<number>()).add(column));
+  staleCells.set(sheetId, rows);
+};
+
+const markFormula = (traversal: Traversal, { sheetId, resultRange }: IndexedFormula): void => {
+  const position = getFirstCell(resultRange);
+  if (isCachedValueStale(traversal.staleCells, sheetId, position)) return;
+  if (isContentEdited(getSheet(traversal.workbook, sheetId), position)) return;
+  forEachCell(resultRange, ({ row, column }) => {
+    const cell = { sheetId, row, column };
+    markCell(traversal, cell);
+    traversal.pendingCells.push(cell);
+  });
+};
+
+const markDependents = (traversal: Traversal, cell: SheetCell): void => {
+  for (const { dependents } of traversal.indexes) {
+    for (const bucket of dependents.get(cell.sheetId)?.findBuckets(cell) ?? []) {
+      const remainingEntries: Bucket = [];
+      for (const entry of traversal.unmatchedEntries.get(bucket) ?? bucket) {
+        if (containsCell(entry.range, cell)) markFormula(traversal, entry.value);
+        else remainingEntries.push(entry);
+      }
+      traversal.unmatchedEntries.set(bucket, remainingEntries);
+    }
+  }
+};
+
+/** A sheet that cannot be read is saved with its original bytes, so it must not block saving. */
+const loadReadableIndexes = async (workbook: Workbook): Promise<FormulaIndex[]> => {
+  const indexes: FormulaIndex[] = [];
+  for (const sheet of workbook.sheets) {
+    try {
+      indexes.push(await getFormulaIndex(workbook, sheet));
+    } catch (error) {
+      if (!(error instanceof UnsupportedFileError || error instanceof FileLimitError)) throw error;
+    }
+  }
+  return indexes.filter(({ formulas }) => formulas.length > 0);
+};
+
+const hasOriginalSheetOrder = ({ sheets, source }: Workbook): boolean =>
+  sheets.length === source.sheets.length &&
+  sheets.every(({ id }, index) => id === source.sheets[index]?.id);
+
+/**
+ * Finds the pasted formulas, and the formulas that depend, directly or not, on an edited cell or on
+ * a sheet that has entered or left a three-dimensional reference.
+ */
+export const findStaleCells = async (workbook: Workbook): Promise<StaleCells> => {
+  const edits = workbook.sheets.flatMap(listContentEdits);
+  if (edits.length === 0 && hasOriginalSheetOrder(workbook)) return NO_STALE_CELLS;
+
+  const indexes = await loadReadableIndexes(workbook);
+  const traversal: Traversal = {
+    workbook,
+    indexes,
+    staleCells: new Map(),
+    pendingCells: [...edits],
+    unmatchedEntries: new Map(),
+  };
+  edits.filter(({ content }) => content.formula).forEach((edit) => markCell(traversal, edit));
+  for (const { unresolvedFormulas, sheetSpanFormulas } of indexes) {
+    if (edits.length > 0) unresolvedFormulas.forEach((formula) => markFormula(traversal, formula));
+    sheetSpanFormulas
+      .filter(({ precedents }) => precedents.references.some((cells) => cells.hasSheetSpanChanged))
+      .forEach((formula) => markFormula(traversal, formula));
+  }
+  // The loop also visits the cells that `markDependents` appends.
+  for (const cell of traversal.pendingCells) {
+    markDependents(traversal, cell);
+    await yieldWhenDue();
+  }
+  return traversal.staleCells.size === 0 ? NO_STALE_CELLS : traversal.staleCells;
+};
