@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './browser.css';
 import './textInputState';
 
 import { registerApp } from '@/registerApp';
