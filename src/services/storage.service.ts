@@ -1,67 +1,21 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
-import { type TaskOptions, yieldWhenDue } from '@/helpers/task';
-
-import { CACHE_PATH_PREFIX, type StorageService } from './storage';
-
-/** Android holds each buffer that it reads or writes on the Java heap, so buffers stay small. */
-const CHUNK_BYTES = 2 * 1024 * 1024;
-
-/** iOS shows `Paths.document` in Files, except for names that start with a dot. */
-const PRIVATE_DIRECTORY_NAME = '.cellshot';
-
-const resolveUri = (path: string): string =>
-  Paths.join(
-    path.startsWith(CACHE_PATH_PREFIX) ? Paths.cache : Paths.document,
-    PRIVATE_DIRECTORY_NAME,
-    path,
-  );
-
-export const getStorageFile = (path: string): File => new File(resolveUri(path));
-
-export const createEmptyStorageFile = (path: string): File => {
-  const file = getStorageFile(path);
-  file.create({ intermediates: true, overwrite: true });
-  return file;
-};
-
-export const readChunks = async (
-  file: File,
-  onChunk: (chunk: Uint8Array, offset: number) => void,
-  { onProgress, signal }: TaskOptions = {},
-): Promise<void> => {
-  const { size } = file;
-  const handle = file.open(FileMode.ReadOnly);
-  try {
-    for (let offset = 0; offset < size;) {
-      const chunk = handle.readBytes(Math.min(CHUNK_BYTES, size - offset));
-      if (chunk.length === 0) throw new Error(`${file.uri} ended at byte ${offset} of ${size}`);
-      onChunk(chunk, offset);
-      offset += chunk.length;
-      onProgress?.(offset / size);
-      await yieldWhenDue(signal);
-    }
-  } finally {
-    handle.close();
-  }
-};
-
-export const computeFileHash = (file: File): string => {
-  const { md5 } = file;
-  if (!md5) throw new Error(`md5 of ${file.uri} is unavailable`);
-  return md5;
-};
-
-const appendChunks = (file: File, bytes: Uint8Array): void => {
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-    file.write(bytes.slice(offset, offset + CHUNK_BYTES), { append: true });
-  }
-};
+import type { StorageService } from './storage';
+import {
+  appendChunks,
+  computeFileHash,
+  createEmptyStorageFile,
+  getStorageFile,
+  getStorageUri,
+  readChunks,
+} from './storageFiles.service';
 
 const moveToStorage = async (source: File, path: string): Promise<void> => {
-  const destination = getStorageFile(path);
-  destination.parentDirectory.create({ intermediates: true, idempotent: true });
-  await source.move(destination, { overwrite: true });
+  // `move` deletes the destination before it looks for the source.
+  if (!source.exists) throw new Error(`source ${source.uri} does not exist`);
+  const parentDirectory = new Directory(getStorageUri(Paths.dirname(path)));
+  parentDirectory.create({ intermediates: true, idempotent: true });
+  await source.move(getStorageFile(path), { overwrite: true });
 };
 
 export const storageService: StorageService = {
@@ -80,12 +34,12 @@ export const storageService: StorageService = {
   moveFile: async (sourcePath, destinationPath) =>
     moveToStorage(getStorageFile(sourcePath), destinationPath),
   deletePath: async (path) => {
-    const uri = resolveUri(path);
-    const { exists, isDirectory } = Paths.info(uri);
-    if (exists) (isDirectory ? new Directory(uri) : new File(uri)).delete();
+    const uri = getStorageUri(path);
+    const entry = [new File(uri), new Directory(uri)].find(({ exists }) => exists);
+    entry?.delete();
   },
   listDirectory: async (path) => {
-    const directory = new Directory(resolveUri(path));
+    const directory = new Directory(getStorageUri(path));
     return directory.exists ? directory.list().map(({ name }) => name) : [];
   },
   getFileSize: async (path) => {
@@ -93,5 +47,5 @@ export const storageService: StorageService = {
     return file.exists ? file.size : null;
   },
   computeHash: async (path) => computeFileHash(getStorageFile(path)),
-  getUri: async (path) => getStorageFile(path).uri,
+  getUri: async (path) => getStorageUri(path),
 };
