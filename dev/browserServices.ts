@@ -3,11 +3,14 @@ import { imageService } from '@/services/images.service';
 import { localeService } from '@/services/locale.service';
 import type { Services } from '@/services/services';
 
-import { pickFile, readSampleFile } from './browserDocumentInputs';
+import { pickFile, readSampleFile, subscribeToIncomingUrls } from './browserDocumentInputs';
+import { addBrowserWhiteBackground } from './browserWhiteBackground';
 import { fakeCameraService } from './fakeCameraService';
 import { createFakeDocumentSourceService } from './fakeDocumentSourceService';
 import { createFakeDocumentTargetService } from './fakeDocumentTargetService';
 import { createFakeStorageService } from './fakeStorageService';
+import { getFaultInjectionOptions } from './faultInjection';
+import { addDocumentFaults, addStoreFaults } from './faultInjectionServices';
 import { createIndexedDbFileStore } from './indexedDbFileStore';
 
 const downloadFile = async (fileUri: string, fileName: string): Promise<void> => {
@@ -15,17 +18,22 @@ const downloadFile = async (fileUri: string, fileName: string): Promise<void> =>
 };
 
 export const createBrowserServices = (): Services => {
-  const store = createIndexedDbFileStore();
+  const store = addStoreFaults(createIndexedDbFileStore(), getFaultInjectionOptions);
+  const documents = {
+    ...createFakeDocumentSourceService(store, {
+      pickFile,
+      readSampleFile,
+      subscribeToIncomingUrls,
+    }),
+    ...createFakeDocumentTargetService(store),
+  };
   return {
     storage: createFakeStorageService(store),
-    documents: {
-      ...createFakeDocumentSourceService(store, { pickFile, readSampleFile }),
-      ...createFakeDocumentTargetService(store),
-    },
+    documents: addDocumentFaults(documents, store, getFaultInjectionOptions),
     sharing: { shareWorkbook: downloadFile },
     camera: fakeCameraService,
     gallery: galleryService,
-    images: imageService,
+    images: addBrowserWhiteBackground(imageService),
     haptics: { playFeedback: () => undefined },
     locale: localeService,
   };

@@ -1,24 +1,26 @@
-import type { DirectoryReference, DocumentTargetService } from '@/services/documents';
+import type { DocumentTargetService } from '@/services/documentTarget';
 
 import { getStorageKey } from './fakeStorageService';
 import { type FileStore, readExistingFile } from './fileStore';
 
-const DOCUMENTS_DIRECTORY: DirectoryReference = { uri: 'Documents', displayName: 'Documents' };
-
-/** A document's URI is its key in `store`. */
+/** A document's URI is its key in `store`, and a directory's URI is its name. */
 export const createFakeDocumentTargetService = (store: FileStore): DocumentTargetService => ({
   computeHash: async (uri) => store.computeHash(await readExistingFile(store, uri)),
   writeFromStorage: async (uri, path) =>
     store.writeFile(uri, await readExistingFile(store, getStorageKey(path))),
-  getDefaultDirectory: () => DOCUMENTS_DIRECTORY,
-  pickDirectory: async () => DOCUMENTS_DIRECTORY,
-  findFile: async (directoryUri, fileName) => {
-    const uri = `${directoryUri}/${fileName}`;
-    return (await store.getFileSize(uri)) === null ? null : uri;
+  getDefaultDirectory: () => ({ uri: 'Documents', displayName: 'Documents' }),
+  pickDirectory: async () => ({ uri: 'Downloads', displayName: 'Downloads' }),
+  isDirectoryAccessible: () => true,
+  listFiles: async (directoryUri) => {
+    const prefix = `${directoryUri}/`;
+    const uris = await store.listKeys(prefix);
+    return uris.map((uri) => ({ uri, displayName: uri.slice(prefix.length) }));
   },
   createFile: async (directoryUri, fileName) => {
     const uri = `${directoryUri}/${fileName}`;
+    if ((await store.getFileSize(uri)) !== null) throw new Error(`file ${uri} already exists`);
     await store.writeFile(uri, new Uint8Array());
-    return uri;
+    return { uri, displayName: fileName, sizeBytes: 0, access: 'writable' };
   },
+  deleteFile: (uri) => store.deleteFile(uri),
 });

@@ -1,0 +1,35 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Locator, Page } from '@playwright/test';
+
+export const getDialogButton = (page: Page, name: string): Locator =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true });
+
+export const openSaveDialog = async (page: Page): Promise<void> => {
+  await page.getByRole('button', { name: 'Save', exact: true }).tap();
+  await page.getByRole('radio', { name: 'Save as new' }).waitFor();
+};
+
+/** Taps Share in the Saved dialog, which the dev entry point turns into a download. */
+export const downloadSharedFile = async (
+  page: Page,
+): Promise<{ fileName: string; bytes: Buffer }> => {
+  const downloadPromise = page.waitForEvent('download');
+  await getDialogButton(page, 'Share').tap();
+  const download = await downloadPromise;
+  return { fileName: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+};
+
+/** Saves with the preselected option, or as a new file `fileName`, and returns to the grid. */
+export const saveAndDownload = async (page: Page, fileName?: string): Promise<Buffer> => {
+  await openSaveDialog(page);
+  if (fileName !== undefined) {
+    await page.getByRole('radio', { name: 'Save as new' }).tap();
+    await page.getByLabel('File name').fill(fileName);
+  }
+  await getDialogButton(page, 'Save').tap();
+  const { bytes } = await downloadSharedFile(page);
+  await getDialogButton(page, 'Done').tap();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  return bytes;
+};
