@@ -16,3 +16,18 @@ export const readSampleFile = async (): Promise<NamedFile> => {
   const response = await fetch(Asset.fromModule(SAMPLE_ASSET_MODULE_ID).uri);
   return { name: SAMPLE_FILE_NAME, bytes: new Uint8Array(await response.arrayBuffer()) };
 };
+
+/** Simulates "Open with": a file that is dropped on the page is reported as incoming. */
+export const subscribeToIncomingUrls = (listener: (url: string) => void): (() => void) => {
+  const handleDrop = (event: DragEvent): void => {
+    event.preventDefault();
+    const file = event.dataTransfer?.files[0];
+    if (file) listener(`${URL.createObjectURL(file)}#/${encodeURIComponent(file.name)}`);
+  };
+  const controller = new AbortController();
+  window.addEventListener('dragover', (event) => event.preventDefault(), {
+    signal: controller.signal,
+  });
+  window.addEventListener('drop', handleDrop, { signal: controller.signal });
+  return () => controller.abort();
+};

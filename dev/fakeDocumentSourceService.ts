@@ -1,4 +1,11 @@
-import type { DocumentSourceService } from '@/services/documents';
+import difference from 'lodash/difference';
+import noop from 'lodash/noop';
+
+import type {
+  DocumentAccess,
+  DocumentReference,
+  DocumentSourceService,
+} from '@/services/documents';
 
 import { getStorageKey } from './fakeStorageService';
 import { type FileStore, readExistingFile } from './fileStore';
@@ -11,28 +18,50 @@ export interface NamedFile {
 interface DocumentInputs {
   pickFile: () => Promise<NamedFile | null>;
   readSampleFile: () => Promise<NamedFile>;
+  /** An incoming URL is one that `FileStore.readUri` reads. Its last segment is the file name. */
+  subscribeToIncomingUrls?: DocumentSourceService['subscribeToIncomingUrls'];
 }
 
-/** A document's URI is its key in `store`. A picked file is kept under `Downloads/`. */
+const COPIES_PREFIX = 'Copies/';
+
+/** A document's URI is its key in `store`. A picked file is under `Downloads/`, a kept copy under `Copies/`. */
 export const createFakeDocumentSourceService = (
   store: FileStore,
-  { pickFile, readSampleFile }: DocumentInputs,
+  { pickFile, readSampleFile, subscribeToIncomingUrls = () => noop }: DocumentInputs,
 ): DocumentSourceService => {
-  const storeFile = async (directoryUri: string, { name, bytes }: NamedFile) => {
+  const storeFile = async (
+    directoryUri: string,
+    { name, bytes }: NamedFile,
+    access: DocumentAccess,
+  ): Promise<DocumentReference> => {
     const uri = `${directoryUri}/${name}`;
     await store.writeFile(uri, bytes);
-    return { uri, displayName: name, sizeBytes: bytes.length };
+    return { uri, displayName: name, sizeBytes: bytes.length, access };
   };
+
+  const storeCopy = async (file: NamedFile, access: DocumentAccess): Promise<DocumentReference> =>
+    storeFile(COPIES_PREFIX + (await store.computeHash(file.bytes)), file, access);
 
   return {
     pickDocument: async () => {
       const file = await pickFile();
-      return file && { ...(await storeFile('Downloads', file)), access: 'writable' };
+      return file && storeFile('Downloads', file, 'writable');
     },
-    getSampleDocument: async () => ({
-      ...(await storeFile('Assets', await readSampleFile())),
-      access: 'sample',
-    }),
+    getSampleDocument: async () => storeCopy(await readSampleFile(), 'sample'),
+    subscribeToIncomingUrls,
+    importIncomingDocument: async (url) => {
+      const name = decodeURIComponent(url.replace(/.*\//, ''));
+      return storeCopy({ name, bytes: await store.readUri(url) }, 'attachment');
+    },
+    keepCopy: async (path, name) =>
+      storeCopy(
+        { name, bytes: await readExistingFile(store, getStorageKey(path)) },
+        'needsDirectory',
+      ),
+    deleteUnusedCopies: async (usedUris) => {
+      const unusedKeys = difference(await store.listKeys(COPIES_PREFIX), usedUris);
+      for (const key of unusedKeys) await store.deleteFile(key);
+    },
     getStatus: async (uri) => {
       const sizeBytes = await store.getFileSize(uri);
       return sizeBytes === null ? { status: 'missing' } : { status: 'available', sizeBytes };

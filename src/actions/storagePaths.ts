@@ -12,3 +12,11 @@ export const getDraftCacheDirectory = (draftId: string): string =>
 
 export const getPhotoPath = (draftId: string, contentHash: string): string =>
   `${getDraftDirectory(draftId)}/photos/${contentHash}.jpg`;
+
+export const getBasePackagePath = (draftId: string): string =>
+  `${getDraftDirectory(draftId)}/base.xlsx`;
+
+export const getJournalPath = (draftId: string): string =>
+  `${getDraftDirectory(draftId)}/journal.jsonl`;
+
+export const RECENT_THUMBNAILS_DIRECTORY = 'recent';

@@ -1,19 +1,13 @@
-import { type NativeStackNavigationOptions, router, Stack } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 
 import { useWorkbookStore } from '@/stores/workbook.store';
 
+import { OVERLAY_OPTIONS } from './overlayOptions';
 import { useStackScreenOptions } from './useStackScreenOptions';
 
 /** Every other route under `app/workbook/` is a picker or a dialog over the grid. */
 const FULL_SCREEN_ROUTE_NAMES = ['index', 'camera', 'preview', 'viewer'];
-
-const OVERLAY_OPTIONS: NativeStackNavigationOptions = {
-  // On iOS, `transparentModal` would cover the root layout's dialogs and toasts.
-  presentation: 'containedTransparentModal',
-  animation: 'none',
-  contentStyle: { backgroundColor: 'transparent' },
-};
 
 /** Mounts the workbook's routes while a workbook is open, and returns to Home when none is. */
 export const WorkbookLayout = (): ReactNode => {

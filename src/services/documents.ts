@@ -1,4 +1,8 @@
+import { z } from 'zod';
+
 import type { TaskOptions } from '@/helpers/task';
+
+import type { DocumentTargetService } from './documentTarget';
 
 export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
@@ -8,7 +12,15 @@ export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spr
  * - `readOnly`: `uri` is the user's file, in a location that cannot be written safely.
  * - `attachment`, `sample`: `uri` is a copy that has no original to write to.
  */
-export type DocumentAccess = 'writable' | 'needsDirectory' | 'readOnly' | 'attachment' | 'sample';
+const DOCUMENT_ACCESS_KINDS = [
+  'writable',
+  'needsDirectory',
+  'readOnly',
+  'attachment',
+  'sample',
+] as const;
+
+export type DocumentAccess = (typeof DOCUMENT_ACCESS_KINDS)[number];
 
 /** A workbook file. `uri` is opaque outside the service, and stays valid after a restart. */
 export interface DocumentReference {
@@ -17,6 +29,13 @@ export interface DocumentReference {
   sizeBytes: number;
   access: DocumentAccess;
 }
+
+export const documentReferenceSchema = z.object({
+  uri: z.string(),
+  displayName: z.string(),
+  sizeBytes: z.int(),
+  access: z.enum(DOCUMENT_ACCESS_KINDS),
+}) satisfies z.ZodType<DocumentReference>;
 
 export interface DirectoryReference {
   uri: string;
@@ -32,23 +51,16 @@ export interface DocumentSourceService {
   /** Opens the system picker. Returns null on cancel. */
   pickDocument: () => Promise<DocumentReference | null>;
   getSampleDocument: () => Promise<DocumentReference>;
+  /** Reports each file that another app asks this one to open. Returns an unsubscribe function. */
+  subscribeToIncomingUrls: (listener: (url: string) => void) => () => void;
+  /** Keeps a copy of the file at `url`, which is readable only temporarily. */
+  importIncomingDocument: (url: string) => Promise<DocumentReference>;
+  /** Keeps a `needsDirectory` copy of the storage file at `path`. */
+  keepCopy: (path: string, displayName: string) => Promise<DocumentReference>;
+  /** Deletes every kept copy whose URI is not in `usedUris`. */
+  deleteUnusedCopies: (usedUris: readonly string[]) => Promise<void>;
   getStatus: (uri: string) => Promise<DocumentStatus>;
   copyToStorage: (uri: string, path: string, options?: TaskOptions) => Promise<void>;
-}
-
-/** Writing to the files and directories that the user saves to. */
-export interface DocumentTargetService {
-  computeHash: (uri: string) => Promise<string>;
-  /** Replaces the whole content of the file at `uri` with that of the storage file at `path`. */
-  writeFromStorage: (uri: string, path: string, options?: TaskOptions) => Promise<void>;
-  /** Where Save as new writes without asking, or null when the user must pick a directory. */
-  getDefaultDirectory: () => DirectoryReference | null;
-  /** Opens the system picker. Returns null on cancel. */
-  pickDirectory: () => Promise<DirectoryReference | null>;
-  /** Returns the URI of the directory's file named `fileName`, or null. */
-  findFile: (directoryUri: string, fileName: string) => Promise<string | null>;
-  /** Creates an empty file and returns its URI. */
-  createFile: (directoryUri: string, fileName: string) => Promise<string>;
 }
 
 /** The user's own files. */

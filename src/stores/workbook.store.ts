@@ -26,13 +26,17 @@ export interface Session {
   history: History;
   /** The `History.revision` that `saveTarget` holds, or null for a restored draft with unsaved edits. */
   savedRevision: number | null;
+  /** The workbook that `saveTarget` holds. */
+  savedWorkbook: Workbook;
   saveTarget: SaveTarget;
   hasBeenSaved: boolean;
 }
 
+export type InitialSession = Omit<Session, 'history'>;
+
 interface WorkbookStore {
   session: Session | null;
-  openSession: (session: Omit<Session, 'history'>) => void;
+  openSession: (session: InitialSession) => void;
   closeSession: () => void;
   activateSheet: (sheetId: string) => void;
   commitChange: (workbook: Workbook, history: History) => void;
@@ -68,8 +72,10 @@ export const useWorkbookStore = create<WorkbookStore>()((set, get) => {
       const activeSheetId = resolveActiveSheetId(requireSession(get().session), workbook);
       updateSession({ workbook, history, activeSheetId });
     },
-    markSaved: (saveTarget, savedRevision) =>
-      updateSession({ saveTarget, savedRevision, hasBeenSaved: true }),
+    markSaved: (saveTarget, savedRevision) => {
+      const savedWorkbook = requireSession(get().session).workbook;
+      updateSession({ saveTarget, savedRevision, savedWorkbook, hasBeenSaved: true });
+    },
   };
 });
 

@@ -1,0 +1,1 @@
+export { RecentFileMenuScreen as default } from '@/screens/RecentFileMenuScreen';

@@ -1,0 +1,42 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { Page } from '@/components/Page';
+
+import { HomeHeader } from './HomeHeader';
+
+const LANDSCAPE_MAX_WIDTH = 1000;
+
+interface HomeLayoutProps extends PropsWithChildren {
+  /** The main action, which stays in view while `children` scroll. */
+  footer: ReactNode;
+}
+
+/** In landscape, the header and the footer move to a side rail, so the list has the full height. */
+export const HomeLayout = ({ footer, children }: HomeLayoutProps): ReactNode => {
+  const { width, height } = useWindowDimensions();
+  const footerView = <View className="px-5 pb-5 pt-3">{footer}</View>;
+
+  if (width <= height) {
+    return (
+      <Page>
+        <HomeHeader />
+        <ScrollView contentContainerClassName="grow gap-2.5 px-5 pb-2">{children}</ScrollView>
+        {footerView}
+      </Page>
+    );
+  }
+  return (
+    <Page maxWidth={LANDSCAPE_MAX_WIDTH}>
+      <View className="flex-1 flex-row">
+        <View className="w-[264px] justify-between border-r border-surfaceVariant">
+          <HomeHeader />
+          {footerView}
+        </View>
+        <ScrollView className="flex-1" contentContainerClassName="grow gap-2.5 px-5 py-3">
+          {children}
+        </ScrollView>
+      </View>
+    </Page>
+  );
+};
