@@ -4,20 +4,23 @@ export type HexColor = string;
 export type BorderSide = 'top' | 'bottom' | 'left' | 'right';
 
 /** ST_BorderStyle of ECMA-376, without `none`. */
-export type BorderStyle =
-  | 'hair'
-  | 'thin'
-  | 'medium'
-  | 'thick'
-  | 'double'
-  | 'dotted'
-  | 'dashed'
-  | 'dashDot'
-  | 'dashDotDot'
-  | 'mediumDashed'
-  | 'mediumDashDot'
-  | 'mediumDashDotDot'
-  | 'slantDashDot';
+export const BORDER_STYLES = [
+  'hair',
+  'thin',
+  'medium',
+  'thick',
+  'double',
+  'dotted',
+  'dashed',
+  'dashDot',
+  'dashDotDot',
+  'mediumDashed',
+  'mediumDashDot',
+  'mediumDashDotDot',
+  'slantDashDot',
+] as const;
+
+export type BorderStyle = (typeof BORDER_STYLES)[number];
 
 export interface Border {
   style: BorderStyle;
@@ -35,10 +38,22 @@ export interface Font {
   strike: boolean;
 }
 
-export type HorizontalAlignment =
-  'general' | 'left' | 'center' | 'right' | 'fill' | 'justify' | 'centerContinuous' | 'distributed';
+export const HORIZONTAL_ALIGNMENTS = [
+  'general',
+  'left',
+  'center',
+  'right',
+  'fill',
+  'justify',
+  'centerContinuous',
+  'distributed',
+] as const;
 
-export type VerticalAlignment = 'top' | 'center' | 'bottom' | 'justify' | 'distributed';
+export type HorizontalAlignment = (typeof HORIZONTAL_ALIGNMENTS)[number];
+
+export const VERTICAL_ALIGNMENTS = ['top', 'center', 'bottom', 'justify', 'distributed'] as const;
+
+export type VerticalAlignment = (typeof VERTICAL_ALIGNMENTS)[number];
 
 /** The properties that a user can change. An absent property keeps the original record's value. */
 export interface CellStyle {
@@ -80,6 +95,8 @@ export interface StyleSource {
   /** The width in px of the widest digit of the default font: the unit of column widths. */
   maxDigitWidth: number;
   isDate1904: boolean;
+  /** The numfmt locale in which values are displayed. */
+  locale: string;
 }
 
 export const DEFAULT_STYLE: ResolvedStyle = {

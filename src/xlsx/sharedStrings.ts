@@ -1,0 +1,75 @@
+import { foldText } from '@/helpers/foldText';
+import type { TaskOptions } from '@/helpers/task';
+import { type CellContent, EMPTY_CONTENT } from '@/workbook/cell';
+
+import { forEachInBatches } from './forEachInBatches';
+import { listRelatedPaths, type Relationship } from './relationships';
+import { parseRichText } from './richText';
+import type { StyleSheet } from './styles/styleSheet';
+import { extractText } from './xml/markup';
+import { scanChildren, type XmlSpan } from './xml/scanner';
+import { parseSpan } from './xml/sectionedPart';
+import type { ZipPackage } from './zip/zipPackage';
+
+/** The shared string table. A string is parsed when a cell first needs it. */
+export class SharedStrings {
+  private readonly xml: string;
+  private readonly spans: readonly XmlSpan[];
+  private readonly styles: StyleSheet;
+  private readonly contents = new Map<number, CellContent>();
+
+  constructor(xml: string, spans: readonly XmlSpan[], styles: StyleSheet) {
+    this.xml = xml;
+    this.spans = spans;
+    this.styles = styles;
+  }
+
+  get count(): number {
+    return this.spans.length;
+  }
+
+  getContent(index: number): CellContent {
+    const span = this.spans[index];
+    if (!span) return EMPTY_CONTENT;
+    const content = this.contents.get(index) ?? {
+      ...parseRichText(parseSpan(this.xml, span), this.styles),
+      sharedStringIndex: index,
+    };
+    this.contents.set(index, content);
+    return content;
+  }
+
+  /** Answers without parsing the string. */
+  isEmptyString(index: number): boolean {
+    const span = this.spans[index];
+    return !span || extractText(this.xml.slice(span.start, span.end)) === '';
+  }
+
+  /** The indexes of the strings that contain `foldedQuery`, in their text or phonetic text. */
+  async findIndexes(foldedQuery: string, signal?: AbortSignal): Promise<Set<number>> {
+    const indexes = new Set<number>();
+    let index = 0;
+    const visitSpan = ({ start, end }: XmlSpan): void => {
+      if (foldText(extractText(this.xml.slice(start, end))).includes(foldedQuery)) {
+        indexes.add(index);
+      }
+      index += 1;
+    };
+    await forEachInBatches(this.spans, visitSpan, { signal });
+    return indexes;
+  }
+}
+
+/** `relationships` are those of the workbook part. The table is optional. */
+export const readSharedStrings = async (
+  zipPackage: ZipPackage,
+  relationships: readonly Relationship[],
+  styles: StyleSheet,
+  options: TaskOptions,
+): Promise<SharedStrings> => {
+  const [path] = listRelatedPaths(relationships, 'sharedStrings');
+  const xml = path ? await zipPackage.readText(path, options) : '';
+  // Some producers write a part of zero bytes for a workbook without strings.
+  const spans = xml ? (await scanChildren(xml, options.signal)).children : [];
+  return new SharedStrings(xml, spans, styles);
+};

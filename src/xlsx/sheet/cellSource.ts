@@ -1,0 +1,103 @@
+import memoize from 'lodash/memoize';
+import once from 'lodash/once';
+
+import type { TaskOptions } from '@/helpers/task';
+import type { Cell, RowCells } from '@/workbook/cell';
+import type { Range } from '@/workbook/range';
+import type { CellSource } from '@/workbook/source';
+
+import { readComments } from '../comments';
+import { type Drawing, readDrawing } from '../drawing/drawing';
+import { getRefAttribute } from '../ranges';
+import { readRelatedParts, type Relationship } from '../relationships';
+import type { SharedParts } from '../sharedParts';
+import { findChild } from '../xml/query';
+import { parseSection, parseSpan, type SectionedPart } from '../xml/sectionedPart';
+import type { ZipPackage } from '../zip/zipPackage';
+import { listCellElements, parseCell } from './cells';
+import {
+  createFormulaResolver,
+  type RangeFormula,
+  scanFormulas,
+  scanRangeFormulas,
+} from './formulas';
+import { indexRows, type RowIndex } from './rowIndex';
+import { checkSharedStrings, findCandidateRows, scanColumn } from './rowScans';
+import { readSheetSections } from './sections';
+
+/** A `CellSource` with the positions and nodes that the writer patches. */
+export interface XlsxCellSource extends CellSource {
+  part: SectionedPart;
+  rows: RowIndex;
+  rangeFormulas: readonly RangeFormula[];
+  drawing: Drawing | null;
+}
+
+type CellReaders = Pick<
+  CellSource,
+  'getRowCells' | 'listFormulas' | 'findCandidateRows' | 'scanColumn'
+>;
+
+const NO_CELLS: RowCells = new Map();
+
+const createCellReaders = (
+  { part, rows, rangeFormulas }: Pick<XlsxCellSource, 'part' | 'rows' | 'rangeFormulas'>,
+  parts: SharedParts,
+): CellReaders => {
+  const resolveFormula = createFormulaResolver(rangeFormulas);
+  const parseRow = (row: number): RowCells => {
+    const cells = new Map<number, Cell>();
+    for (const span of rows.findSpans(row)) {
+      for (const { column, element } of listCellElements(parseSpan(part.xml, span))) {
+        cells.set(column, parseCell(element, { row, column }, parts, resolveFormula));
+      }
+    }
+    return cells.size > 0 ? cells : NO_CELLS;
+  };
+  const getParsedRow = memoize(parseRow);
+  return {
+    getRowCells: (row) => (row < rows.rowCount ? getParsedRow(row) : NO_CELLS),
+    listFormulas: once(() => scanFormulas(rows, resolveFormula)),
+    findCandidateRows: (foldedQuery, options) =>
+      findCandidateRows(rows, parts.sharedStrings, foldedQuery, options),
+    scanColumn: (column) => scanColumn(rows, parts.sharedStrings, column),
+  };
+};
+
+const readPivotRanges = async (
+  zipPackage: ZipPackage,
+  relationships: readonly Relationship[],
+): Promise<Range[]> => {
+  const pivotTables = await readRelatedParts(zipPackage, relationships, 'pivotTable');
+  return pivotTables.flatMap((table) => getRefAttribute(findChild(table, 'location')) ?? []);
+};
+
+/** `relationships` are those of the sheet `part`. */
+export const readCellSource = async (
+  parts: SharedParts,
+  part: SectionedPart,
+  relationships: readonly Relationship[],
+  { signal }: TaskOptions,
+): Promise<XlsxCellSource> => {
+  const rows = await indexRows(part, { signal });
+  await checkSharedStrings(rows, parts.sharedStrings);
+  const rangeFormulas = await scanRangeFormulas(rows, signal);
+  const drawing = await readDrawing(parts.zipPackage, relationships, parseSection(part, 'drawing'));
+  return {
+    ...(await readSheetSections(part)),
+    ...createCellReaders({ part, rows, rangeFormulas }, parts),
+    part,
+    rows,
+    rangeFormulas,
+    drawing,
+    rowCount: rows.rowCount,
+    columnCount: rows.columnCount,
+    rowProperties: rows.properties,
+    storedRows: rows.storedRows,
+    pictures: drawing?.pictures ?? [],
+    shapes: drawing?.shapes ?? [],
+    comments: await readComments(parts, relationships),
+    arrayRanges: rangeFormulas.filter(({ type }) => type !== 'shared').map(({ range }) => range),
+    pivotRanges: await readPivotRanges(parts.zipPackage, relationships),
+  };
+};

@@ -1,0 +1,53 @@
+import { formatColumnName, parseColumnName } from '@/workbook/reference';
+
+import { createAttributePattern, removeSpecialMarkup } from '../xml/markup';
+
+export const REFERENCE_PATTERN = createAttributePattern('r');
+export const STYLE_PATTERN = createAttributePattern('s');
+
+/** Every cell of a normalized row starts with this, followed by its column name and a digit. */
+export const CELL_OPENING = '<c r="';
+
+const PREFIX_PATTERN = /(<\/?)[^\s<>:]+:/g;
+const IRREGULAR_CELL_PATTERN = /<c(?! r="[A-Z]+\d)[\s/>]/;
+const CELL_TAG_PATTERN = /<c(?=[\s/>])([^>]*)>/g;
+
+/** A cell without a `reference` follows the previous cell. */
+export const getCellColumn = (reference: string | undefined, previousColumn: number): number => {
+  const column = reference ? parseColumnName(reference.replace('$', '').toUpperCase()) : -1;
+  return column < 0 ? previousColumn + 1 : column;
+};
+
+const normalizeCellTags = (rowXml: string): string => {
+  let column = -1;
+  return rowXml.replace(CELL_TAG_PATTERN, (_, attributes: string) => {
+    column = getCellColumn(REFERENCE_PATTERN.exec(attributes)?.[1], column);
+    return `${CELL_OPENING}${formatColumnName(column)}0"${attributes}>`;
+  });
+};
+
+/**
+ * Rewrites a row into the one spelling that the string scans read: no namespace prefixes, comments
+ * or CDATA, and `CELL_OPENING` on every cell. The result is only for scanning, never for saving.
+ */
+export const normalizeRowXml = (rowXml: string): string => {
+  const plainXml = removeSpecialMarkup(rowXml);
+  const xml = plainXml.startsWith('<row') ? plainXml : plainXml.replace(PREFIX_PATTERN, '$1');
+  return IRREGULAR_CELL_PATTERN.test(xml) ? normalizeCellTags(xml) : xml;
+};
+
+const parseColumnAt = (xml: string, offset: number): number =>
+  parseColumnName(xml.slice(offset, offset + 3));
+
+/** Returns -1 for a row without cells. `prefix` is the namespace prefix of the sheet's elements. */
+export const findLastColumn = (rowXml: string, prefix: string): number => {
+  // This runs for every row on opening, so it normalizes only when the last cell is irregular.
+  const opening = `<${prefix}c r="`;
+  const start = rowXml.lastIndexOf(`<${prefix}c`);
+  const isRegular = rowXml.startsWith(opening, start);
+  const column = isRegular ? parseColumnAt(rowXml, start + opening.length) : -1;
+  if (column >= 0) return column;
+  const xml = normalizeRowXml(rowXml);
+  const cellStart = xml.lastIndexOf(CELL_OPENING);
+  return cellStart < 0 ? -1 : parseColumnAt(xml, cellStart + CELL_OPENING.length);
+};

@@ -1,0 +1,86 @@
+import sortedUniq from 'lodash/sortedUniq';
+
+import { foldText } from '@/helpers/foldText';
+import type { TaskOptions } from '@/helpers/task';
+import { UnsupportedFileError } from '@/workbook/fileErrors';
+import { formatColumnName } from '@/workbook/reference';
+import type { CellSource } from '@/workbook/source';
+
+import type { SharedStrings } from '../sharedStrings';
+import { extractText } from '../xml/markup';
+import { parseNumber } from '../xml/query';
+import type { RowIndex } from './rowIndex';
+import { CELL_OPENING, normalizeRowXml, STYLE_PATTERN } from './rowMarkup';
+
+/** Captures the index in a cell of type `s`. */
+const SHARED_STRING_PATTERN = /["']s["'][^>]*>\s*<(?:[^\s<>:]+:)?v[^>]*>\s*(\d+)/g;
+/** A number stored with binary noise, such as `2.2999999999999998` for 2.3. */
+const LONG_DECIMAL_PATTERN = />(-?\d+\.\d{8,}(?:e[+-]?\d+)?)</gi;
+const SIGNIFICANT_DIGIT_COUNT = 15;
+
+const hasSharedString = (xml: string, isMatch: (index: number) => boolean): boolean => {
+  SHARED_STRING_PATTERN.lastIndex = 0;
+  let match = SHARED_STRING_PATTERN.exec(xml);
+  while (match && !isMatch(Number(match[1]))) match = SHARED_STRING_PATTERN.exec(xml);
+  return match !== null;
+};
+
+/** Without this check, a sheet whose shared strings part is missing would look blank. */
+export const checkSharedStrings = async (
+  rows: RowIndex,
+  { count }: SharedStrings,
+): Promise<void> => {
+  if (count > 0) return;
+  await rows.scanRows((rowXml, row) => {
+    if (!hasSharedString(rowXml, () => true)) return;
+    throw new UnsupportedFileError(`row ${row} uses shared strings, but the package has none`);
+  });
+};
+
+const roundLongDecimals = (xml: string): string =>
+  xml.replace(LONG_DECIMAL_PATTERN, (_, digits: string) => {
+    const roundedNumber = Number(Number(digits).toPrecision(SIGNIFICANT_DIGIT_COUNT));
+    return `>${digits} ${roundedNumber}<`;
+  });
+
+export const findCandidateRows = async (
+  rows: RowIndex,
+  sharedStrings: SharedStrings,
+  foldedQuery: string,
+  options: TaskOptions = {},
+): Promise<number[]> => {
+  const stringIndexes = await sharedStrings.findIndexes(foldedQuery, options.signal);
+  const isMatchingString = (index: number): boolean => stringIndexes.has(index);
+  const isNumeric = /^[\d.-]+$/.test(foldedQuery);
+  const candidateRows: number[] = [];
+  await rows.scanRows((rowXml, row) => {
+    const text = extractText(isNumeric ? roundLongDecimals(rowXml) : rowXml);
+    const isCandidate =
+      foldText(text).includes(foldedQuery) ||
+      (stringIndexes.size > 0 && hasSharedString(rowXml, isMatchingString));
+    if (isCandidate) candidateRows.push(row);
+  }, options);
+  return sortedUniq(candidateRows);
+};
+
+const isCellEmpty = (cellXml: string, sharedStrings: SharedStrings): boolean =>
+  !cellXml.includes('<f') &&
+  (extractText(cellXml) === '' ||
+    hasSharedString(cellXml, (index) => sharedStrings.isEmptyString(index)));
+
+export const scanColumn = async (
+  rows: RowIndex,
+  sharedStrings: SharedStrings,
+  column: number,
+): ReturnType<CellSource['scanColumn']> => {
+  const startTag = `${CELL_OPENING}${formatColumnName(column)}\\d[^>/]*`;
+  const cellPattern = new RegExp(`(${startTag})(?:/>|>[^]*?</c\\s*>)`);
+  const cells = new Map<number, { styleIndex: number; isEmpty: boolean }>();
+  await rows.scanRows((rowXml, row) => {
+    const [cellXml, attributes = ''] = cellPattern.exec(normalizeRowXml(rowXml)) ?? [];
+    if (!cellXml) return;
+    const styleIndex = parseNumber(STYLE_PATTERN.exec(attributes)?.[1]) ?? 0;
+    cells.set(row, { styleIndex, isEmpty: isCellEmpty(cellXml, sharedStrings) });
+  });
+  return cells;
+};

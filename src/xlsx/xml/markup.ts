@@ -1,0 +1,23 @@
+/** String operations on well-formed XML, for the scans that are too large to parse. */
+import { decodeXstring, escapeXml, unescapeXml } from './escape';
+
+const SPECIAL_MARKUP_PATTERN = /<!--[^]*?-->|<\?[^]*?\?>|<!\[CDATA\[([^]*?)\]\]>/g;
+const TAG_PATTERN = /(?:<[^>]*>)+/g;
+const INDENTATION_PATTERN = />\s*\n\s*</g;
+
+/** Removes comments and processing instructions, and turns CDATA sections into escaped text. */
+export const removeSpecialMarkup = (xml: string): string =>
+  xml.includes('!') || xml.includes('?')
+    ? xml.replace(SPECIAL_MARKUP_PATTERN, (_, text?: string) => escapeXml(text ?? ''))
+    : xml;
+
+/** The unescaped text of all the elements in `xml`, joined without a separator. */
+export const extractText = (xml: string): string => {
+  const plainXml = removeSpecialMarkup(xml);
+  const compactXml = xml.includes('\n') ? plainXml.replace(INDENTATION_PATTERN, '><') : plainXml;
+  return decodeXstring(unescapeXml(compactXml.replace(TAG_PATTERN, '')));
+};
+
+/** Matches the attribute `name` in a start tag, and captures a value that contains no quote. */
+export const createAttributePattern = (name: string): RegExp =>
+  new RegExp(`\\s${name}\\s*=\\s*["']([^"']*)["']`);

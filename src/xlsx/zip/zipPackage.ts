@@ -1,0 +1,87 @@
+import { crc32 } from '@exodus/bytes/crc.js';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+
+import { type TaskOptions, yieldWhenDue } from '@/helpers/task';
+import { FileLimitError, MAX_PART_BYTES, UnsupportedFileError } from '@/workbook/fileErrors';
+import { MAX_FILE_BYTES } from '@/workbook/limits';
+
+import { getPartKey, normalizePartPath } from '../partPaths';
+import { parseXmlDocument, type XmlElement } from '../xml/tree';
+import { consumeStream, loadEntries, type ZipEntry } from './entries';
+
+const checkPartSize = (path: string, sizeBytes: number): void => {
+  if (sizeBytes <= MAX_PART_BYTES) return;
+  throw new FileLimitError('partSize', `part ${path} exceeds MAX_PART_BYTES ${MAX_PART_BYTES}`);
+};
+
+const inflateEntry = async (
+  { zipObject, uncompressedSize, checksum }: ZipEntry,
+  { onProgress, signal }: TaskOptions,
+): Promise<Uint8Array> => {
+  checkPartSize(zipObject.name, uncompressedSize);
+  const bytes = new Uint8Array(uncompressedSize);
+  let inflatedSize = 0;
+  const appendChunk = (chunk: Uint8Array): void => {
+    // The declared size may be false. Bytes beyond it are counted but not kept.
+    if (inflatedSize + chunk.length <= bytes.length) bytes.set(chunk, inflatedSize);
+    inflatedSize += chunk.length;
+    checkPartSize(zipObject.name, inflatedSize);
+    onProgress?.(Math.min(1, inflatedSize / uncompressedSize));
+  };
+  await consumeStream(zipObject.internalStream('uint8array'), appendChunk, signal);
+  if (crc32(bytes) !== checksum) {
+    throw new UnsupportedFileError(`part ${zipObject.name} does not match its CRC-32`);
+  }
+  await yieldWhenDue(signal);
+  return bytes;
+};
+
+/** An opened package. It is immutable, and inflates a part on each request. */
+export class ZipPackage {
+  /** In archive order, with forward slashes and no leading slash. */
+  readonly partPaths: readonly string[];
+  private readonly entriesByPath: ReadonlyMap<string, ZipEntry>;
+  private readonly pathsByKey: ReadonlyMap<string, string>;
+
+  constructor(entries: ZipEntry[]) {
+    this.entriesByPath = new Map(
+      entries.map((entry) => [normalizePartPath(entry.zipObject.name), entry]),
+    );
+    this.partPaths = [...this.entriesByPath.keys()];
+    this.pathsByKey = new Map(this.partPaths.map((path) => [getPartKey(path), path]));
+  }
+
+  /** Returns the member of `partPaths` that equals `path`, ignoring case and percent-encoding. */
+  findPartPath(path: string): string | undefined {
+    return this.entriesByPath.has(path) ? path : this.pathsByKey.get(getPartKey(path));
+  }
+
+  getEntry(path: string): ZipEntry {
+    const entry = this.entriesByPath.get(this.findPartPath(path) ?? path);
+    if (!entry) throw new UnsupportedFileError(`part ${path} is not in the package`);
+    return entry;
+  }
+
+  async readBytes(path: string, options: TaskOptions = {}): Promise<Uint8Array> {
+    return inflateEntry(this.getEntry(path), options);
+  }
+
+  async readText(path: string, options: TaskOptions = {}): Promise<string> {
+    const text = legacyHookDecode(await this.readBytes(path, options));
+    await yieldWhenDue(options.signal);
+    return text;
+  }
+
+  /** Returns the root element as a new tree, which the caller may modify. */
+  async readXml(path: string, options: TaskOptions = {}): Promise<XmlElement> {
+    return parseXmlDocument(await this.readText(path, options), options.signal);
+  }
+}
+
+export const openPackage = async (bytes: Uint8Array): Promise<ZipPackage> => {
+  if (bytes.length > MAX_FILE_BYTES) {
+    const message = `bytes.length ${bytes.length} exceeds MAX_FILE_BYTES ${MAX_FILE_BYTES}`;
+    throw new FileLimitError('fileSize', message);
+  }
+  return new ZipPackage(await loadEntries(bytes));
+};
