@@ -3,19 +3,10 @@ import sortBy from 'lodash/sortBy';
 import truncate from 'lodash/truncate';
 import uniqWith from 'lodash/uniqWith';
 
-import { getCellText } from '../displayText';
-import { isColumnHidden } from '../geometry';
-import {
-  type CellPosition,
-  countCells,
-  createRange,
-  getFirstCell,
-  isSameRange,
-  type Range,
-} from '../range';
-import { getCell, getCellStyle } from '../sheetCells';
+import { countCells, createRange, getFirstCell, isSameRange, type Range } from '../range';
 import type { Sheet } from '../workbook';
-import { type LabelOffset, type LabelSide, listLabelOffsets } from './labelOffsets';
+import { listLabelCandidates } from './labelCandidates';
+import { type LabelSide, listLabelOffsets } from './labelOffsets';
 import { isListCell } from './listColumn';
 import {
   getAreaStyle,
@@ -29,72 +20,6 @@ import {
 const MAX_LABEL_LENGTH = 120;
 const NEIGHBOR_COUNT = 3;
 const SIDE_PRIORITY: LabelSide[] = ['inside', 'left', 'under', 'above', 'right'];
-
-/** A tag or serial number, such as `00123` or `EQ-0107`. */
-const IDENTIFIER_PATTERN = /^[\w./#-]*\d[\w./#-]*$/;
-
-interface LabelCandidate extends LabelOffset {
-  text: string;
-  kind: 'words' | 'identifier' | 'number';
-  /** The texts at the same offset from the target and from each sampled peer that has one. */
-  peerTexts: string[];
-}
-
-const applyOffset = (area: Range, { rowOffset, columnOffset }: LabelOffset): CellPosition => ({
-  row: area.firstRow + rowOffset,
-  column: area.firstColumn + columnOffset,
-});
-
-const readText = (sheet: Sheet, position: CellPosition): string =>
-  position.row < 0 ||
-  position.column < 0 ||
-  getCell(sheet, position).content.value === null ||
-  isColumnHidden(sheet, position.column)
-    ? ''
-    : getCellText(sheet, position).replace(/\s+/g, ' ').trim();
-
-/** A title or a header that happens to be at a label's offset has another font. */
-const hasSameFont = (sheet: Sheet, first: CellPosition, second: CellPosition): boolean => {
-  const [firstFont, secondFont] = [
-    getCellStyle(sheet, first).font,
-    getCellStyle(sheet, second).font,
-  ];
-  return firstFont.size === secondFont.size && firstFont.bold === secondFont.bold;
-};
-
-const classifyText = (
-  sheet: Sheet,
-  position: CellPosition,
-  text: string,
-): LabelCandidate['kind'] => {
-  if (typeof getCell(sheet, position).content.value !== 'string') return 'number';
-  return IDENTIFIER_PATTERN.test(text) ? 'identifier' : 'words';
-};
-
-const listCandidates = (
-  sheet: Sheet,
-  targetRange: Range,
-  offsets: LabelOffset[],
-  peers: Range[],
-): LabelCandidate[] =>
-  offsets.flatMap((offset) => {
-    const position = applyOffset(targetRange, offset);
-    const text = readText(sheet, position);
-    if (text === '') return [];
-    const peerTexts = peers
-      .map((peer) => applyOffset(peer, offset))
-      .filter(
-        (peerPosition) =>
-          readText(sheet, peerPosition) !== '' && hasSameFont(sheet, peerPosition, position),
-      )
-      .map((peerPosition) => readText(sheet, peerPosition));
-    const isRepeated = peerTexts.length > 1 && peerTexts.every((peerText) => peerText === text);
-    const isPlaceholder =
-      offset.side === 'inside' && new Set(peerTexts.map(maskNumbers)).size === 1;
-    return isRepeated || isPlaceholder
-      ? []
-      : { ...offset, text, peerTexts, kind: classifyText(sheet, position, text) };
-  });
 
 /** The nearest areas like `targetRange`, and the first and last, which show on which side labels are. */
 const sampleFormPeers = (sheet: Sheet, targetRange: Range): Range[] => {
@@ -117,7 +42,7 @@ const sampleFormPeers = (sheet: Sheet, targetRange: Range): Range[] => {
 const getFormLabel = (sheet: Sheet, targetRange: Range): string => {
   const peers = sampleFormPeers(sheet, targetRange);
   const offsets = listLabelOffsets(targetRange, ['left', 'under', 'above', 'right'], peers);
-  const [label] = sortBy(listCandidates(sheet, targetRange, offsets, peers), [
+  const [label] = sortBy(listLabelCandidates(sheet, targetRange, offsets, peers), [
     ({ peerTexts }) => peerTexts.length * 2 < peers.length,
     ({ kind }) => kind !== 'words',
     ({ peerTexts }) => new Set(peerTexts.map(maskNumbers)).size === 1,
@@ -136,7 +61,10 @@ const getListLabel = (sheet: Sheet, targetRange: Range): string => {
     .map((peerRow) => createRange({ row: peerRow, column }))
     .filter((peer) => getPlaceholder(sheet, peer) === getPlaceholder(sheet, targetRange));
   const offsets = listLabelOffsets(targetRange, ['left', 'right'], []);
-  const candidates = sortBy(listCandidates(sheet, targetRange, offsets, peers), 'columnOffset');
+  const candidates = sortBy(
+    listLabelCandidates(sheet, targetRange, offsets, peers),
+    'columnOffset',
+  );
   const [words] = sortBy(
     candidates.filter(({ kind }) => kind === 'words'),
     ({ peerTexts }) => new Set(peerTexts).size * 2 <= peerTexts.length,
