@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import type { CameraHandle, CameraService, CameraViewProps } from '@/services/camera';
 import type { GalleryService, ImageService } from '@/services/images';
 
-import { createJpeg } from './createJpeg';
+import { createJpeg, readExifOrientation } from './createJpeg';
 
 export interface TestPhotoServices {
   camera: jest.Mocked<Omit<CameraService, 'CameraView'> & CameraHandle> & {
@@ -18,6 +18,9 @@ export interface TestPhotoServices {
 type Bitmap = RawImageData<Uint8Array>;
 
 const BYTES_PER_PIXEL = 4;
+
+/** The clockwise turn that each unmirrored EXIF orientation asks for. */
+const EXIF_ROTATIONS: Record<number, number> = { 3: 180, 6: 90, 8: 270 };
 
 const rotateClockwise = ({ width, height, data }: Bitmap): Bitmap => {
   const rotatedData = new Uint8Array(data.length);
@@ -70,8 +73,10 @@ const createTestCameraService = (files: Map<string, Uint8Array>): TestPhotoServi
 /** Decodes and rotates real JPEG pixels. It ignores `maxSide`, because test images are small. */
 const createTestImageService = (files: Map<string, Uint8Array>): jest.Mocked<ImageService> => ({
   renderImage: jest.fn(async (sourceUri, { rotation }) => {
-    let bitmap: Bitmap = decode(files.get(sourceUri) ?? [], { useTArray: true });
-    for (let degrees = 0; degrees < rotation; degrees += 90) bitmap = rotateClockwise(bitmap);
+    const bytes = files.get(sourceUri) ?? new Uint8Array();
+    const totalRotation = (EXIF_ROTATIONS[readExifOrientation(bytes)] ?? 0) + rotation;
+    let bitmap: Bitmap = decode(bytes, { useTArray: true });
+    for (let degrees = 0; degrees < totalRotation; degrees += 90) bitmap = rotateClockwise(bitmap);
     const temporaryUri = addTemporaryFile(files, new Uint8Array(encode(bitmap, 95).data));
     return { temporaryUri, pixelWidth: bitmap.width, pixelHeight: bitmap.height };
   }),

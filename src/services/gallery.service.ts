@@ -26,6 +26,9 @@ export const galleryService: GalleryService = {
     ),
   getPendingPhotos: async () => {
     const result = await getPendingResultAsync();
-    return result && 'assets' in result ? getAssetUris(result) : [];
+    if (result && 'code' in result) {
+      throw new Error(`pending picker result has code ${result.code}: ${result.message}`);
+    }
+    return result ? getAssetUris(result) : [];
   },
 };

@@ -1,3 +1,5 @@
+import type { Picture } from '@/workbook/drawing';
+
 export interface GalleryService {
   /** Returns temporary URIs in the order picked. A fallback picker may ignore `maxCount`. */
   pickPhotos: (maxCount: number) => Promise<string[]>;
@@ -14,10 +16,13 @@ export type Rotation = (typeof ROTATIONS)[number];
 export const addRotation = (rotation: Rotation, degrees: number): Rotation =>
   ROTATIONS.at(((rotation + degrees) / 90) % ROTATIONS.length) ?? 0;
 
-export interface RenderOptions {
+/** Applied in this order: EXIF orientation, crop, flips, rotation. */
+export interface RenderOptions extends Pick<
+  Picture,
+  'crop' | 'isFlippedHorizontally' | 'isFlippedVertically'
+> {
   /** The longest allowed side in px. A smaller image is not enlarged. */
   maxSide: number;
-  /** Applied after the image's EXIF orientation. */
   rotation: Rotation;
   /** A PNG keeps transparent pixels; in a JPEG they are white. */
   format: 'jpeg' | 'png';

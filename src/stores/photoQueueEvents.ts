@@ -11,6 +11,12 @@ const stepSchema = z.enum(['source', 'camera', 'preview']);
 /** The screen that a queue is on. */
 export type PhotoQueueStep = z.infer<typeof stepSchema>;
 
+/** The JPEG made from an original, and the user's rotation that its pixels have. */
+export interface Rendition {
+  file: PhotoFile;
+  rotation: Rotation;
+}
+
 export interface QueuedPhoto {
   /** The file name of the original in the draft's queue directory. */
   id: string;
@@ -18,8 +24,8 @@ export interface QueuedPhoto {
   targetIndex: number;
   /** The user's rotation, on top of the EXIF orientation. */
   rotation: Rotation;
-  /** The JPEG made from the original, and the rotation in its pixels. Null until it is processed. */
-  rendition: { file: PhotoFile; rotation: Rotation } | null;
+  /** Null until the photo is processed. */
+  rendition: Rendition | null;
 }
 
 /** The photos that have been taken or picked for a selection, and not yet inserted. */
@@ -180,3 +186,8 @@ export const isPhotoQueueResumable = (queue: PhotoQueue | null): boolean =>
 /** True when the rendition of `photo` has the rotation that the user chose. */
 export const isProcessed = (photo: QueuedPhoto): boolean =>
   photo.rendition?.rotation === photo.rotation;
+
+export const findPhotoAtTarget = (
+  { photos }: PhotoQueue,
+  targetIndex: number | null,
+): QueuedPhoto | undefined => photos.find((photo) => photo.targetIndex === targetIndex);

@@ -7,7 +7,6 @@ import { useSelectionStore } from '@/stores/selection.store';
 import { useSettingsStore } from '@/stores/settings.store';
 import { replacePictureMedia } from '@/workbook/commands/editPicture';
 import { insertPhotos, type PhotoInsertion } from '@/workbook/commands/insertPhotos';
-import type { PhotoSize, Size } from '@/workbook/drawing';
 import { getTargetLabel } from '@/workbook/forms/targetLabel';
 import { findPicturesInArea } from '@/workbook/pictures';
 import type { Sheet } from '@/workbook/workbook';
@@ -20,21 +19,16 @@ import {
   formatTargetList,
   getTargetRange,
   listEmptyRanges,
+  listFilledTargets,
 } from './queueTargets';
 
-interface InsertOptions {
-  size: PhotoSize;
-  /** The size that cells too small for a photo are enlarged to. Absent to leave them. */
-  enlargedCellSize?: Size;
-}
+type InsertOptions = Parameters<typeof insertPhotos>[3];
 
 const confirmReplacement = async (queue: PhotoQueue): Promise<boolean> => {
   const sheet = getQueueSheet(queue);
-  const occupiedTargets = queue.photos
-    .map(({ targetIndex }) => getTargetRange(queue, targetIndex))
-    .filter((targetRange) =>
-      findPicturesInArea(sheet, targetRange).some(({ id }) => id !== queue.replacedPictureId),
-    );
+  const occupiedTargets = listFilledTargets(queue).filter((targetRange) =>
+    findPicturesInArea(sheet, targetRange).some(({ id }) => id !== queue.replacedPictureId),
+  );
   if (occupiedTargets.length === 0) return true;
   const isSingle = occupiedTargets.length === 1;
   return requestConfirmation({

@@ -3,7 +3,7 @@ import type { ProcessingFailure } from '@/stores/photoQueue.store';
 
 const FAILURE_TEXTS: Record<ProcessingFailure, { title: string; advice: string }> = {
   storageFull: {
-    title: 'Phone storage is full',
+    title: 'Your phone is out of space',
     advice: 'Free up some space, then try again.',
   },
   writeFailed: {

@@ -61,3 +61,14 @@ export const createPhotoFile = async (
   await (isNewFile ? storage.moveFile(stagingPath, photoPath) : storage.deletePath(stagingPath));
   return { file: { contentHash, sizeBytes, pixelWidth, pixelHeight }, isNewFile };
 };
+
+/** `StorageService` deletes only its own files, so the file is imported first. */
+export const deleteTemporaryFile = async (
+  { storage }: Services,
+  draftId: string,
+  temporaryUri: string,
+): Promise<void> => {
+  const path = getQueuePath(draftId, createFileName(temporaryUri));
+  await storage.importFile(temporaryUri, path);
+  await storage.deletePath(path);
+};

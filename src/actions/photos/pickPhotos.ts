@@ -9,7 +9,7 @@ import { getSession } from '@/stores/workbook.store';
 
 import { runWithProgress } from '../runWithProgress';
 import { showPhotoFailure } from './photoErrors';
-import { classifyProcessingError, createFileName, getQueuePath } from './photoFiles';
+import { classifyProcessingError, deleteTemporaryFile } from './photoFiles';
 import { addQueuedPhoto, changeQueueStep, dispatchQueueEvent } from './photoQueue';
 import { startProcessing } from './processPhotos';
 import { listEmptyTargetIndexes } from './queueTargets';
@@ -23,7 +23,7 @@ const confirmExtraPhotos = (photoCount: number, targetCount: number): Promise<bo
     confirmLabel: targetCount === 1 ? 'Use the first' : `Use the first ${targetCount}`,
   });
 
-/** A photo without a target also moves to the queue directory, with which it is deleted. */
+/** Queues a photo for each of `targetIndexes`, and deletes the picker's copies of the others. */
 const storePhotos = (services: Services, uris: string[], targetIndexes: number[]): Promise<void> =>
   runWithProgress('Adding photos', async ({ beginPhase, disableCancel }) => {
     disableCancel();
@@ -32,7 +32,7 @@ const storePhotos = (services: Services, uris: string[], targetIndexes: number[]
     for (const [index, uri] of uris.entries()) {
       const targetIndex = targetIndexes[index];
       if (targetIndex !== undefined) await addQueuedPhoto(services, uri, targetIndex);
-      else await services.storage.importFile(uri, getQueuePath(draftId, createFileName(uri)));
+      else await deleteTemporaryFile(services, draftId, uri);
       reportProgress((index + 1) / uris.length);
     }
   });

@@ -1,4 +1,5 @@
 import type { PhotoQueue } from '@/stores/photoQueueEvents';
+import { getAnchorRange } from '@/workbook/anchors';
 import type { Picture } from '@/workbook/drawing';
 import { findPicture, getPictureArea } from '@/workbook/pictures';
 import { countCells, getBoundingRange, getFirstCell, type Range } from '@/workbook/range';
@@ -57,3 +58,10 @@ export const listEmptyRanges = (queue: PhotoQueue): Range[] => {
   }
   return ranges;
 };
+
+export const listFilledTargets = (queue: PhotoQueue): Range[] =>
+  queue.photos.map(({ targetIndex }) => getTargetRange(queue, targetIndex));
+
+/** The cell that `picture` belongs to, or else the cells that it covers. */
+export const getPictureRange = (sheet: Sheet, picture: Picture): Range =>
+  getPictureArea(sheet, picture) ?? getAnchorRange(sheet, picture.anchor);

@@ -4,15 +4,14 @@ import type { PhotoQueueStep } from '@/stores/photoQueueEvents';
 import { useSelectionStore } from '@/stores/selection.store';
 import { dismissToast, showToast } from '@/stores/toast.store';
 import { getActiveSheet } from '@/stores/workbook.store';
-import { getAnchorRange } from '@/workbook/anchors';
 import type { Picture } from '@/workbook/drawing';
 import { listPhotoTargets } from '@/workbook/photoTargets';
-import { getPictureArea } from '@/workbook/pictures';
 import type { Range } from '@/workbook/range';
 import { isSheetLoaded } from '@/workbook/workbook';
 
 import { confirmProtectedChange } from '../commands/confirmProtectedChange';
 import { dispatchQueueEvent } from './photoQueue';
+import { getPictureRange } from './queueTargets';
 
 /** More photos than this exceed `MAX_FILE_BYTES` even at the smallest photo size. */
 const MAX_TARGET_COUNT = 5000;
@@ -28,7 +27,7 @@ const startPhotoQueue = async (
   if (openQueue?.photos.length) return openQueue.step;
 
   const sheetId = getActiveSheet().id;
-  if (!(await confirmProtectedChange({ kind: 'pictures', ranges: targets }))) return null;
+  if (!(await confirmProtectedChange({ kind: 'pictures' }))) return null;
   // The Undo of an earlier toast must not change the sheet under the queue.
   dismissToast();
   await dispatchQueueEvent(services, { type: 'started', sheetId, targets, replacedPictureId });
@@ -50,8 +49,5 @@ export const startInsertion = async (services: Services): Promise<PhotoQueueStep
 export const startReplacement = (
   services: Services,
   picture: Picture,
-): Promise<PhotoQueueStep | null> => {
-  const sheet = getActiveSheet();
-  const targetRange = getPictureArea(sheet, picture) ?? getAnchorRange(sheet, picture.anchor);
-  return startPhotoQueue(services, [targetRange], picture.id);
-};
+): Promise<PhotoQueueStep | null> =>
+  startPhotoQueue(services, [getPictureRange(getActiveSheet(), picture)], picture.id);

@@ -1,0 +1,1 @@
+export { PhotoSizeScreen as default } from '@/screens/photos/PhotoSizeScreen';

@@ -1,0 +1,1 @@
+export { PhotoActionsScreen as default } from '@/screens/photos/PhotoActionsScreen';

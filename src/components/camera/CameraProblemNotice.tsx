@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import { pickPhotos } from '@/actions/photos/pickPhotos';
+
+import { Button } from '../Button';
+import { PhotoNotice } from '../photos/PhotoNotice';
+import { useServices } from '../ServicesContext';
+import { CAMERA_PROBLEMS } from './cameraProblems';
+import type { CameraProblem } from './useCameraSession';
+
+interface CameraProblemNoticeProps {
+  problem: CameraProblem;
+  hasEmptyTargets: boolean;
+  onRetry: () => void;
+}
+
+export const CameraProblemNotice = ({
+  problem,
+  hasEmptyTargets,
+  onRetry,
+}: CameraProblemNoticeProps): ReactNode => {
+  const services = useServices();
+  return (
+    <PhotoNotice {...CAMERA_PROBLEMS[problem]}>
+      {problem === 'failed' && <Button label="Try again" variant="primary" onPress={onRetry} />}
+      {problem === 'denied' && (
+        <Button
+          label="Open settings"
+          variant="primary"
+          onPress={() => void services.camera.openSystemSettings()}
+        />
+      )}
+      {hasEmptyTargets && (
+        <Button
+          label="Choose from gallery"
+          icon="image-multiple-outline"
+          variant={problem === 'unavailable' ? 'primary' : 'secondary'}
+          onPress={() => void pickPhotos(services)}
+        />
+      )}
+    </PhotoNotice>
+  );
+};

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, Text, View } from 'react-native';
+
+import { type ProcessingFailure, usePhotoQueueStore } from '@/stores/photoQueue.store';
+import { colors } from '@/theme/tokens';
+
+import { PhotoNotice, type PhotoNoticeProps } from '../photos/PhotoNotice';
+
+const FAILURE_NOTICES: Record<ProcessingFailure, PhotoNoticeProps> = {
+  unreadable: {
+    icon: 'image-broken-variant',
+    title: "This photo can't be read",
+    message: "It is damaged, or in a format that this phone can't open. Remove it to go on.",
+  },
+  storageFull: {
+    icon: 'database-alert-outline',
+    title: 'Your phone is out of space',
+    message: 'This photo is safe. Free up some space, then tap Confirm.',
+  },
+  writeFailed: {
+    icon: 'alert-circle-outline',
+    title: "This photo isn't ready",
+    message: "It is safe, but it couldn't be prepared. Tap Confirm to try again.",
+  },
+};
+
+interface UnprocessedPhotoProps {
+  photoId: string;
+}
+
+export const UnprocessedPhoto = ({ photoId }: UnprocessedPhotoProps): ReactNode => {
+  const failure = usePhotoQueueStore(({ failures }) => failures.get(photoId));
+  if (failure) return <PhotoNotice {...FAILURE_NOTICES[failure]} />;
+  return (
+    <View className="flex-1 items-center justify-center gap-3">
+      <ActivityIndicator aria-hidden size="large" color={colors.accent} />
+      <Text className="font-regular text-body text-textSecondary">Preparing this photo…</Text>
+    </View>
+  );
+};
