@@ -1,0 +1,1 @@
+export { BorderScreen as default } from '@/screens/editor/BorderScreen';

@@ -1,0 +1,1 @@
+export { ChoicesScreen as default } from '@/screens/editor/ChoicesScreen';

@@ -1,0 +1,1 @@
+export { RenameSheetScreen as default } from '@/screens/editor/RenameSheetScreen';

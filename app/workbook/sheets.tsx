@@ -1,0 +1,1 @@
+export { SheetListScreen as default } from '@/screens/editor/SheetListScreen';

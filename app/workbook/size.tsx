@@ -1,0 +1,1 @@
+export { SizeScreen as default } from '@/screens/editor/SizeScreen';

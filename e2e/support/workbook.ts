@@ -1,0 +1,53 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import { longPressLocator } from './touch';
+
+type Role = Parameters<Page['getByRole']>[0];
+
+export const getControl = (page: Page, name: string, role: Role = 'button'): Locator =>
+  page.getByRole(role, { name, exact: true });
+
+/** Selects `reference`, such as `B2` or `B2:B4`, through the reference box. */
+export const selectCells = async (page: Page, reference: string): Promise<void> => {
+  const referenceBox = page.getByLabel('Cell reference');
+  await expect(referenceBox).toBeEditable();
+  await referenceBox.tap();
+  await referenceBox.fill(reference);
+  await referenceBox.press('Enter');
+  await expect(page.getByLabel('Cell content')).toBeVisible();
+};
+
+/** Starts typing in the selected cell and enters `text`, without committing it. */
+export const typeText = async (page: Page, text: string): Promise<void> => {
+  await page.getByLabel('Cell content').tap();
+  await expect(getControl(page, 'Confirm typing')).toBeVisible();
+  await page.getByLabel('Cell content').fill(text);
+};
+
+export const enterCellText = async (page: Page, reference: string, text: string): Promise<void> => {
+  await selectCells(page, reference);
+  await typeText(page, text);
+  await getControl(page, 'Confirm typing').tap();
+};
+
+export const chooseOverflowItem = async (page: Page, itemName: string): Promise<void> => {
+  await getControl(page, 'More').tap();
+  await getControl(page, itemName, 'menuitem').tap();
+};
+
+export const openSheetMenu = async (page: Page, sheetName: string): Promise<void> => {
+  const tab = getControl(page, sheetName, 'tab');
+  // A trial tap waits until nothing covers the tab.
+  await tab.tap({ trial: true });
+  await longPressLocator(page, tab);
+  await expect(page.getByRole('menu')).toBeVisible();
+};
+
+export const chooseSheetMenuItem = async (
+  page: Page,
+  sheetName: string,
+  itemName: string,
+): Promise<void> => {
+  await openSheetMenu(page, sheetName);
+  await getControl(page, itemName, 'menuitem').tap();
+};

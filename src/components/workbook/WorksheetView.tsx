@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { type ReactNode, useCallback, useState } from 'react';
+import { View } from 'react-native';
+
+import { beginCellInput, commitCellInput } from '@/actions/editing/cellInput';
+import { selectIsTyping, useEditorStore } from '@/stores/editor.store';
+import type { Sheet } from '@/workbook/workbook';
+
+import { Grid } from '../grid/Grid';
+import { useServices } from '../ServicesContext';
+import { SelectionOverlay } from './SelectionOverlay';
+
+interface WorksheetViewProps {
+  /** The active sheet, which must be a loaded worksheet. */
+  sheet: Sheet;
+}
+
+/** The grid, with the controls that float over it. */
+export const WorksheetView = ({ sheet }: WorksheetViewProps): ReactNode => {
+  const services = useServices();
+  const isTyping = useEditorStore(selectIsTyping);
+  const [overlayHeight, setOverlayHeight] = useState(0);
+
+  const startTyping = useCallback(() => void beginCellInput(services), [services]);
+  const openPhotoActions = useCallback(
+    (pictureId: string) => {
+      if (!commitCellInput(services)) return;
+      router.navigate({ pathname: '/workbook/photo', params: { pictureId } });
+    },
+    [services],
+  );
+  return (
+    <View className="flex-1 overflow-hidden bg-sheet">
+      <Grid
+        bottomInset={isTyping ? 0 : overlayHeight}
+        onPicturePress={openPhotoActions}
+        onSelectedCellPress={startTyping}
+      />
+      {!isTyping && <SelectionOverlay sheet={sheet} onHeightChange={setOverlayHeight} />}
+    </View>
+  );
+};

@@ -1,0 +1,1 @@
+export const removeXlsxExtension = (fileName: string): string => fileName.replace(/\.xlsx$/i, '');

@@ -1,0 +1,47 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { setSelectionBorders } from '@/actions/editing/formatting';
+import { BottomSheetScreen } from '@/components/BottomSheetScreen';
+import { Button } from '@/components/Button';
+import { BorderPositionOptions, BorderThicknessOptions } from '@/components/format/BorderOptions';
+import { Heading } from '@/components/Heading';
+import { useServices } from '@/components/ServicesContext';
+import { formatSelectionReference } from '@/components/workbook/describeSelection';
+import { useIsLandscape } from '@/components/useIsLandscape';
+import { useSelectionStore } from '@/stores/selection.store';
+import { selectActiveSheet, useSession } from '@/stores/workbook.store';
+import type { BorderPosition, BorderThickness } from '@/workbook/commands/applyBorders';
+
+import { useCloseRoute } from './useCloseRoute';
+
+export const BorderScreen = (): ReactNode => {
+  const services = useServices();
+  const closeRoute = useCloseRoute();
+  const isLandscape = useIsLandscape();
+  const sheet = useSession(selectActiveSheet);
+  const reference = useSelectionStore(({ ranges }) => formatSelectionReference(sheet, ranges));
+  const [position, setPosition] = useState<BorderPosition>('outer');
+  const [thickness, setThickness] = useState<BorderThickness>('thin');
+
+  const applyBorders = async (): Promise<void> => {
+    if ((await setSelectionBorders(services, position, thickness)) !== 'rejected') closeRoute();
+  };
+  return (
+    <BottomSheetScreen hasScrim={false}>
+      <Heading title="Border" subtitle={reference} />
+      <BorderPositionOptions value={position} onChange={setPosition} />
+      <View className={`gap-4 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
+        <BorderThicknessOptions value={thickness} onChange={setThickness} />
+        <View className="min-w-36">
+          <Button
+            variant="primary"
+            label="Apply"
+            isCompact={isLandscape}
+            onPress={() => void applyBorders()}
+          />
+        </View>
+      </View>
+    </BottomSheetScreen>
+  );
+};

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { switchSheet } from '@/actions/sheets/switchSheet';
+import { useServices } from '@/components/ServicesContext';
+import { ListPicker } from '@/components/workbook/ListPicker';
+import { useSession } from '@/stores/workbook.store';
+import { getVisibleSheets } from '@/workbook/workbook';
+
+import { useCloseRoute } from './useCloseRoute';
+
+export const SheetListScreen = (): ReactNode => {
+  const services = useServices();
+  const closeRoute = useCloseRoute();
+  const sheets = getVisibleSheets(useSession((session) => session.workbook));
+  const activeSheetId = useSession((session) => session.activeSheetId);
+
+  const openSheet = (sheetId: string): void => {
+    if (closeRoute()) switchSheet(services, sheetId);
+  };
+  return (
+    <ListPicker
+      title="All sheets"
+      items={sheets.map(({ id, name }) => ({ text: name, value: id }))}
+      selectedValue={activeSheetId}
+      onSelect={openSheet}
+    />
+  );
+};
