@@ -17,8 +17,8 @@ import {
   overlapsRange,
   type Range,
 } from './range';
-import { getCell } from './sheetCells';
-import type { Sheet } from './workbook';
+import { getCell, getCellStyle } from './sheetCells';
+import { getCellSource, type Sheet } from './workbook';
 
 export interface CopiedPicture {
   picture: NewPicture;
@@ -37,13 +37,17 @@ export interface Clipboard {
   pictures: CopiedPicture[];
 }
 
+const isFormulaHidden = (sheet: Sheet, position: CellPosition): boolean =>
+  getCellSource(sheet).protection !== null && getCellStyle(sheet, position).isFormulaHidden;
+
 /**
- * A whole array formula is copied without its cached results, and a part of one as plain values.
- * An in-cell picture is copied by `copyInCellPicture`.
+ * A whole array formula is copied without its cached results. A part of one, and a formula that the
+ * protection hides, are copied as plain values. An in-cell picture is copied separately.
  */
 const copyCell = (sheet: Sheet, range: Range, arrays: Range[], position: CellPosition): Cell => {
   const { content, format } = getCell(sheet, position);
   if (content.mediaPath) return { content: EMPTY_CONTENT, format };
+  if (isFormulaHidden(sheet, position)) return { content: { value: content.value }, format };
   const arrayRange = arrays.find((candidate) => containsCell(candidate, position));
   if (!arrayRange) return { content, format };
   if (!containsRange(range, arrayRange)) return { content: { value: content.value }, format };

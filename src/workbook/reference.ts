@@ -40,8 +40,11 @@ export const parseCellReference = (reference: string): CellPosition | null => {
   return position.row < MAX_ROW_COUNT && position.column < MAX_COLUMN_COUNT ? position : null;
 };
 
-/** Parses `B2` or `B2:C4`, with the corners in any order. Returns null for other text. */
+/** Parses `B2` or `B2:C4`, in any corner order and character width. Returns null for other text. */
 export const parseRangeReference = (reference: string): Range | null => {
-  const [start, end = start, ...extraCells] = reference.split(':').map(parseCellReference);
+  const [start, end = start, ...extraCells] = reference
+    .normalize('NFKC')
+    .split(':')
+    .map(parseCellReference);
   return start && end && extraCells.length === 0 ? createRange(start, end) : null;
 };

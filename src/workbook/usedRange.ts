@@ -8,7 +8,10 @@ const usedRangeCache = new WeakMap<Sheet, Range>();
 
 const getLastAnchorCell = (anchor: Anchor): CellPosition => {
   if (anchor.kind === 'absolute') return { row: 0, column: 0 };
-  return anchor.kind === 'twoCell' ? anchor.to : anchor.from;
+  if (anchor.kind === 'oneCell') return anchor.from;
+  // An end marker without an offset is on the far edge of the previous cell.
+  const { row, column, rowOffset, columnOffset } = anchor.to;
+  return { row: rowOffset > 0 ? row : row - 1, column: columnOffset > 0 ? column : column - 1 };
 };
 
 const computeUsedRange = (sheet: Sheet): Range => {

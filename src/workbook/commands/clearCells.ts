@@ -9,6 +9,7 @@ import type { Sheet } from '../workbook';
 import { updateRanges } from './cellEntries';
 import { assertValuesEditable } from './editRestrictions';
 import { removePictures } from './pictureEntries';
+import { refitAutomaticRows } from './refitPictures';
 import { createUndoEntry } from './undoEntry';
 
 export const findPicturesToClear = (sheet: Sheet, ranges: readonly Range[]): Picture[] =>
@@ -25,5 +26,5 @@ export const clearCells = (sheet: Sheet, ranges: readonly Range[]): UndoEntry =>
   }));
   assertValuesEditable(sheet, ranges, cells);
   const pictures = removePictures(findPicturesToClear(sheet, ranges));
-  return createUndoEntry('Delete', sheet, ranges, { cells, pictures });
+  return createUndoEntry('Delete', sheet, ranges, refitAutomaticRows(sheet, { cells, pictures }));
 };

@@ -33,7 +33,7 @@ const reshapeAnchor = (sheet: Sheet, anchor: Anchor, file: PhotoFile): Anchor =>
 };
 
 /**
- * Shows the rotated image `file` in place of a picture's media, without its crop or transform.
+ * Shows `file`, such as a rotated image, in place of a picture's media, without its crop or transform.
  * Another program's picture is fitted into its cell, or keeps its position if it belongs to none.
  */
 export const replacePictureMedia = (
@@ -56,7 +56,7 @@ export const replacePictureMedia = (
     ...(picture.photo && { photo }),
   };
   const changes = pinPhotoRows(sheet, [{ key: pictureId, value }]);
-  const entry = createUndoEntry('Rotate photo', sheet, [area], changes);
+  const entry = createUndoEntry('Change photo', sheet, [area], changes);
   assertFileSize(workbook, entry);
   return entry;
 };

@@ -8,6 +8,7 @@ import type { Sheet } from '../workbook';
 import { applyStyleToCell } from './applyStyle';
 import { updateRanges } from './cellEntries';
 import { assertCellCount } from './commandLimits';
+import { refitAutomaticRows } from './refitPictures';
 import { createUndoEntry } from './undoEntry';
 
 type TextStyle = Omit<CellStyle, 'borders'>;
@@ -31,7 +32,7 @@ export const formatCells = (
   const cells = updateRanges(sheet, excludeFilteredRows(sheet, ranges), (cell) =>
     applyStyleToCell(sheet.source.styles, cell, style),
   );
-  return createUndoEntry(getLabel(style), sheet, ranges, { cells });
+  return createUndoEntry(getLabel(style), sheet, ranges, refitAutomaticRows(sheet, { cells }));
 };
 
 const isBold: CellPredicate = (sheet, position) => {

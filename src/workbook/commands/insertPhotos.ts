@@ -17,7 +17,7 @@ import { composeChanges } from './composeChanges';
 import { addPictures, type NewPicture, removePictures } from './pictureEntries';
 import { pinPhotoRows, refitPictures } from './refitPictures';
 import { PHOTO_CELL_SIZES } from './resizeCells';
-import { COLUMNS, createSizeEntries, type Dimension, ROWS, scaleLengths } from './sizeEntries';
+import { COLUMNS, createSizeEntries, ROWS, scaleLengths } from './sizeEntries';
 import { createUndoEntry } from './undoEntry';
 
 export interface PhotoInsertion {
@@ -27,7 +27,7 @@ export interface PhotoInsertion {
   description: string;
 }
 
-interface InsertOptions {
+export interface InsertOptions {
   size: PhotoSize;
   /** When set, the targets that `findSmallTargets` returns grow to at least this size. */
   enlargedCellSize?: Size;
@@ -44,21 +44,31 @@ export const findSmallTargets = (sheet: Sheet, targetRanges: readonly Range[]): 
     return Math.min(width, height) < MIN_TARGET_LENGTH;
   });
 
+const enlargeDimension = (
+  sheet: Sheet,
+  areas: readonly Range[],
+  side: keyof Size,
+  minLength: number,
+): PatchEntry<number, number>[] => {
+  const dimension = side === 'width' ? COLUMNS : ROWS;
+  const lengths = areas
+    .filter((area) => getRangeSize(sheet, area)[side] < minLength)
+    .flatMap((area) => scaleLengths(sheet, dimension, area, minLength));
+  // The largest length wins where areas share a row or a column.
+  const sortedLengths = sortBy(lengths, ([, length]) => length);
+  return createSizeEntries(sheet, dimension, sortedLengths);
+};
+
 const createEnlargement = (
   sheet: Sheet,
   targetRanges: readonly Range[],
-  size: Size,
+  { width, height }: Size,
 ): SheetChanges => {
-  const smallTargets = findSmallTargets(sheet, targetRanges);
-  const enlargeSide = (dimension: Dimension, side: keyof Size): PatchEntry<number, number>[] => {
-    const lengths = smallTargets
-      .filter((range) => getRangeSize(sheet, range)[side] < size[side])
-      .flatMap((range) => scaleLengths(sheet, dimension, range, size[side]));
-    // The largest length wins where targets share a row or a column.
-    const sortedLengths = sortBy(lengths, ([, length]) => length);
-    return createSizeEntries(sheet, dimension, sortedLengths);
-  };
-  return { columnWidths: enlargeSide(COLUMNS, 'width'), rowHeights: enlargeSide(ROWS, 'height') };
+  const areas = findSmallTargets(sheet, targetRanges);
+  const columnWidths = enlargeDimension(sheet, areas, 'width', width);
+  // An automatic row height depends on the column widths.
+  const widenedSheet = applySheetPatch(sheet, { columnWidths });
+  return { columnWidths, rowHeights: enlargeDimension(widenedSheet, areas, 'height', height) };
 };
 
 /** The layout that `insertPhotos` produces with `size` as its `enlargedCellSize`. */

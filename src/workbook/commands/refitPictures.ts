@@ -1,4 +1,6 @@
 import isEqual from 'lodash/isEqual';
+import sortBy from 'lodash/sortBy';
+import sortedIndex from 'lodash/sortedIndex';
 
 import {
   createMarker,
@@ -8,14 +10,16 @@ import {
   getMarkerOffset,
   shiftMarker,
 } from '../anchors';
-import type { Anchor, PhotoProperties } from '../drawing';
+import type { Anchor, AnchorMarker, PhotoProperties, Picture } from '../drawing';
 import { getRangeSize, getRowHeight } from '../geometry';
 import { getCellArea } from '../merges';
 import type { SheetChanges } from '../patch';
+import { createPhotoAnchor } from '../photoAnchor';
 import { getPictures } from '../pictures';
 import { getFirstCell, isSameRange } from '../range';
 import { convertPixelsToPoints } from '../units';
 import { getCellSource, type Sheet } from '../workbook';
+import { composeChanges } from './composeChanges';
 import { type PictureEntry, updatePicture } from './pictureEntries';
 
 const hasCustomHeight = (sheet: Sheet, row: number): boolean =>
@@ -55,21 +59,30 @@ const refitPhoto = (
   return needsRefit ? createPhotoAnchor(after, area, photo) : anchor;
 };
 
+/** The marker of `after` at the distance from A1 that `marker` has in `before`. */
+const preservePosition = (before: Sheet, after: Sheet, marker: AnchorMarker): AnchorMarker => {
+  const offset = getMarkerOffset(before, FIRST_CELL, marker);
+  const hasMoved = !isEqual(offset, getMarkerOffset(after, FIRST_CELL, marker));
+  return hasMoved ? createMarker(after, FIRST_CELL, offset) : marker;
+};
+
 /** Moves the markers of a picture that must not size with its cells, as Excel does on a resize. */
 const preserveSize = (before: Sheet, after: Sheet, anchor: Anchor): Anchor => {
   if (anchor.kind !== 'twoCell' || anchor.editAs === 'twoCell') return anchor;
   const size = getAnchorSize(before, anchor);
-  if (isEqual(size, getAnchorSize(after, anchor))) return anchor;
   const from =
-    anchor.editAs === 'absolute'
-      ? createMarker(after, FIRST_CELL, getMarkerOffset(before, FIRST_CELL, anchor.from))
-      : anchor.from;
+    anchor.editAs === 'absolute' ? preservePosition(before, after, anchor.from) : anchor.from;
+  if (from === anchor.from && isEqual(size, getAnchorSize(after, anchor))) return anchor;
   return { ...anchor, from, to: shiftMarker(after, from, { x: size.width, y: size.height }) };
 };
 
-/** Adapts the pictures of `after` to the sizes and merges by which it differs from `before`. */
-export const refitPictures = (before: Sheet, after: Sheet): SheetChanges => {
-  const entries = getPictures(after).flatMap((picture) => {
+/** Adapts `pictures` to the sizes and merges by which `after` differs from `before`. */
+export const refitPictures = (
+  before: Sheet,
+  after: Sheet,
+  pictures: readonly Picture[] = getPictures(after),
+): SheetChanges => {
+  const entries = pictures.flatMap((picture) => {
     if (picture.groupBounds) return [];
     const anchor = picture.photo
       ? refitPhoto(before, after, picture.anchor, picture.photo)
@@ -77,4 +90,19 @@ export const refitPictures = (before: Sheet, after: Sheet): SheetChanges => {
     return anchor === picture.anchor ? [] : updatePicture(after, picture, { anchor });
   });
   return pinPhotoRows(after, entries);
+};
+
+/** Extends cell `changes` with a refit of the photos in the rows whose automatic height they alter. */
+export const refitAutomaticRows = (sheet: Sheet, changes: SheetChanges): SheetChanges => {
+  const editedRows = new Set(changes.cells?.map((cell) => cell.row));
+  const rows = sortBy([...editedRows].filter((row) => !hasCustomHeight(sheet, row)));
+  const isAffected = ({ anchor, photo }: Picture): boolean => {
+    if (anchor.kind !== 'oneCell' || photo?.size.sizeMode !== 'ratio') return false;
+    const { firstRow, lastRow } = getCellArea(sheet, anchor.from);
+    return (rows[sortedIndex(rows, firstRow)] ?? Infinity) <= lastRow;
+  };
+  if (rows.length === 0 || !getPictures(sheet).some(isAffected)) return changes;
+  return composeChanges(sheet, changes, (edited) =>
+    refitPictures(sheet, edited, getPictures(edited).filter(isAffected)),
+  );
 };

@@ -2,7 +2,7 @@ import type { Size } from '../drawing';
 import { getRangeSize } from '../geometry';
 import type { UndoEntry } from '../history';
 import { isSingleArea } from '../merges';
-import type { PatchEntry } from '../patch';
+import { applySheetPatch, type PatchEntry } from '../patch';
 import { createRange, getFirstCell, type Range } from '../range';
 import type { Sheet } from '../workbook';
 import { CommandError } from './CommandError';
@@ -76,10 +76,15 @@ export const resizeCells = (
 ): UndoEntry => {
   // Each resized row counts as one changed cell.
   if (height) assertCellCount(ranges.map((range) => ({ ...range, firstColumn: 0, lastColumn: 0 })));
-  const sizes = {
-    columnWidths: resizeDimension(sheet, COLUMNS, ranges, width),
-    rowHeights: resizeDimension(sheet, ROWS, ranges, height),
-  };
-  const changes = composeChanges(sheet, sizes, (resized) => refitPictures(sheet, resized));
+  const columnWidths = resizeDimension(sheet, COLUMNS, ranges, width);
+  const rowHeights = resizeDimension(
+    applySheetPatch(sheet, { columnWidths }),
+    ROWS,
+    ranges,
+    height,
+  );
+  const changes = composeChanges(sheet, { columnWidths, rowHeights }, (resized) =>
+    refitPictures(sheet, resized),
+  );
   return createUndoEntry('Size', sheet, ranges, changes);
 };

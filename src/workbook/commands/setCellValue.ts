@@ -10,6 +10,7 @@ import { applyStyleToFormat } from './applyStyle';
 import { updateRange } from './cellEntries';
 import { assertTextLength } from './commandLimits';
 import { assertValuesEditable } from './editRestrictions';
+import { refitAutomaticRows } from './refitPictures';
 import { createUndoEntry } from './undoEntry';
 
 const LABEL = 'Typing';
@@ -24,7 +25,7 @@ export const setCellValue = (sheet: Sheet, position: CellPosition, value: CellVa
     format: hasLineBreak ? applyStyleToFormat(sheet.source.styles, format, { wrap: true }) : format,
   }));
   assertValuesEditable(sheet, [area], cells);
-  return createUndoEntry(LABEL, sheet, [area], { cells });
+  return createUndoEntry(LABEL, sheet, [area], refitAutomaticRows(sheet, { cells }));
 };
 
 /** Commits typed `text`. The cell's own edit text changes nothing, whatever it would parse as. */

@@ -2,7 +2,13 @@ import clamp from 'lodash/clamp';
 import createSequence from 'lodash/range';
 import sum from 'lodash/sum';
 
-import { getColumnWidth, getRowHeight } from '../geometry';
+import {
+  getColumnWidth,
+  getRowHeight,
+  getStoredRowHeight,
+  isColumnHidden,
+  isRowHidden,
+} from '../geometry';
 import type { PatchEntry } from '../patch';
 import type { Range } from '../range';
 import { convertPixelsToColumnWidth, convertPixelsToPoints, convertPointsToPixels } from '../units';
@@ -13,6 +19,8 @@ export interface Dimension {
   listIndexes: (range: Range) => number[];
   /** Returns 0 for a hidden row or column. */
   getLength: (sheet: Sheet, index: number) => number;
+  hasLength: (sheet: Sheet, index: number, length: number) => boolean;
+  isHidden: (sheet: Sheet, index: number) => boolean;
   getMaxLength: (sheet: Sheet) => number;
   convertToStoredUnit: (sheet: Sheet, length: number) => number;
 }
@@ -28,6 +36,10 @@ const COLUMN_PADDING = 5;
 export const ROWS: Dimension = {
   listIndexes: (range) => createSequence(range.firstRow, range.lastRow + 1),
   getLength: getRowHeight,
+  // The stored height is compared first, because an automatic height needs the row to be parsed.
+  hasLength: (sheet, row, length) =>
+    getStoredRowHeight(sheet, row) === length && getRowHeight(sheet, row) === length,
+  isHidden: isRowHidden,
   getMaxLength: () => Math.floor(convertPointsToPixels(MAX_ROW_HEIGHT_POINTS)),
   convertToStoredUnit: (_sheet, length) => convertPixelsToPoints(length),
 };
@@ -35,6 +47,8 @@ export const ROWS: Dimension = {
 export const COLUMNS: Dimension = {
   listIndexes: (range) => createSequence(range.firstColumn, range.lastColumn + 1),
   getLength: getColumnWidth,
+  hasLength: (sheet, column, length) => getColumnWidth(sheet, column) === length,
+  isHidden: isColumnHidden,
   getMaxLength: ({ source }) =>
     MAX_COLUMN_CHARACTER_COUNT * source.styles.maxDigitWidth + COLUMN_PADDING,
   convertToStoredUnit: ({ source }, length) =>
@@ -67,5 +81,6 @@ export const createSizeEntries = (
   lengths: readonly IndexedLength[],
 ): PatchEntry<number, number>[] =>
   [...new Map(lengths)]
-    .filter(([index, length]) => ![0, length].includes(dimension.getLength(sheet, index)))
+    .filter(([index]) => !dimension.isHidden(sheet, index))
+    .filter(([index, length]) => !dimension.hasLength(sheet, index, length))
     .map(([key, length]) => ({ key, value: dimension.convertToStoredUnit(sheet, length) }));
