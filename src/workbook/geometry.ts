@@ -1,8 +1,13 @@
+import { memoizeByIdentity } from '@/helpers/memoizeByIdentity';
+
+import type { RowCells } from './cell';
 import type { Size } from './drawing';
-import type { Range } from './range';
-import { findColumnSpan } from './sheetCells';
+import { getRequiredHeight } from './layout/automaticHeight';
+import { getCellArea } from './merges';
+import { countCells, countRows, type Range } from './range';
+import { findColumnSpan, getRowCells } from './sheetCells';
 import { convertColumnWidthToPixels, convertPointsToPixels } from './units';
-import { getCellSource, type Sheet } from './workbook';
+import { EMPTY_OVERLAY, getCellSource, type Overlay, type Sheet } from './workbook';
 
 export const isRowHidden = (sheet: Sheet, row: number): boolean => {
   const properties = getCellSource(sheet).rowProperties.get(row);
@@ -34,13 +39,67 @@ export const getColumnWidth = (sheet: Sheet, column: number): number => {
     : getDefaultColumnWidth(sheet);
 };
 
-/** The height of `row` in px, or 0 when it is hidden. */
-export const getRowHeight = (sheet: Sheet, row: number): number => {
+/** The height in px that `row` has without looking at its cells, or 0 when it is hidden. */
+export const getStoredRowHeight = (sheet: Sheet, row: number): number => {
   if (isRowHidden(sheet, row)) return 0;
   const { rowProperties, defaultRowHeight } = getCellSource(sheet);
   return convertPointsToPixels(
     sheet.overlay.rowHeights.get(row) ?? rowProperties.get(row)?.height ?? defaultRowHeight,
   );
+};
+
+const computeAutomaticHeight = (sheet: Sheet, row: number): number => {
+  let height = convertPointsToPixels(getCellSource(sheet).defaultRowHeight);
+  getRowCells(sheet, row).forEach((cell, column) => {
+    const getArea = (): Range => getCellArea(sheet, { row, column });
+    const getWidth = (): number | null =>
+      countCells(getArea()) === 1 ? getColumnWidth(sheet, column) : null;
+    const requiredHeight = getRequiredHeight(sheet, cell, getWidth);
+    if (requiredHeight > height && countRows(getArea()) === 1) height = requiredHeight;
+  });
+  return height;
+};
+
+/** An automatic height depends only on the row's cells, the column widths and the merges. */
+const getAutomaticHeightCache = memoizeByIdentity<
+  Overlay['columnWidths'],
+  Overlay['merges'],
+  WeakMap<RowCells, number>
+>(() => new WeakMap());
+
+const getAutomaticHeight = (sheet: Sheet, row: number): number => {
+  const cells = getRowCells(sheet, row);
+  if (cells.size === 0) return convertPointsToPixels(getCellSource(sheet).defaultRowHeight);
+  const cache = getAutomaticHeightCache(sheet.overlay.columnWidths, sheet.overlay.merges);
+  const height = cache.get(cells) ?? computeAutomaticHeight(sheet, row);
+  cache.set(cells, height);
+  return height;
+};
+
+const isRowHeightFixed = (sheet: Sheet, row: number): boolean => {
+  const { rowProperties, isDefaultRowHeightCustom } = getCellSource(sheet);
+  const properties = rowProperties.get(row);
+  const isCustom = properties?.height ? properties.isCustomHeight : isDefaultRowHeightCustom;
+  return isCustom || sheet.overlay.rowHeights.has(row) || isRowHidden(sheet, row);
+};
+
+const hasStoredHeight = (sheet: Sheet, row: number): boolean =>
+  Boolean(getCellSource(sheet).rowProperties.get(row)?.height);
+
+/** True when the file stores an automatic height for `row`, and edits in that row have changed it. */
+export const isStoredRowHeightOutdated = (sheet: Sheet, row: number): boolean => {
+  if (!sheet.overlay.cells.has(row)) return false;
+  if (!hasStoredHeight(sheet, row) || isRowHeightFixed(sheet, row)) return false;
+  const originalSheet = { ...sheet, overlay: EMPTY_OVERLAY };
+  return getAutomaticHeight(sheet, row) !== getAutomaticHeight(originalSheet, row);
+};
+
+/** The height of `row` in px as it is drawn, or 0 when it is hidden. It may parse the row. */
+export const getRowHeight = (sheet: Sheet, row: number): number => {
+  const isAutomatic = hasStoredHeight(sheet, row)
+    ? isStoredRowHeightOutdated(sheet, row)
+    : !isRowHeightFixed(sheet, row);
+  return isAutomatic ? getAutomaticHeight(sheet, row) : getStoredRowHeight(sheet, row);
 };
 
 export const getRangeSize = (sheet: Sheet, range: Range): Size => {

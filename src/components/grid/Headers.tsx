@@ -1,0 +1,72 @@
+import clamp from 'lodash/clamp';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useSelectionStore } from '@/stores/selection.store';
+import { colors } from '@/theme/tokens';
+import { listColumnHeaders, listRowHeaders } from '@/workbook/layout/headers';
+import { getLayerProjection } from '@/workbook/layout/layers';
+import type { PaneScene, Scene } from '@/workbook/layout/scene';
+
+import { gridStyles } from './gridStyles';
+import { HeaderCell } from './HeaderCell';
+import { PaneClip } from './PaneClip';
+import { SheetLayer } from './SheetLayer';
+
+/** The labels shrink with the cell text, within these sizes. */
+const FONT_SIZES = { unclamped: 15, min: 8, max: 11 };
+
+interface HeaderProps {
+  axis: 'x' | 'y';
+  pane: PaneScene;
+  zoom: number;
+  thickness: number;
+}
+
+const Header = memo(function Header({ axis, pane, zoom, thickness }: HeaderProps): ReactNode {
+  const ranges = useSelectionStore((state) => state.ranges);
+  const headers = axis === 'x' ? listColumnHeaders(pane, ranges) : listRowHeaders(pane, ranges);
+  const projection = getLayerProjection(pane.mountedBounds, zoom);
+  const sizeLimit = axis === 'x' ? { maxHeight: thickness } : { maxWidth: thickness };
+  const maxFontSize = clamp(FONT_SIZES.unclamped * zoom, FONT_SIZES.min, FONT_SIZES.max);
+  return (
+    <PaneClip pane={pane} style={{ backgroundColor: colors.gridHeader, ...sizeLimit }}>
+      <SheetLayer pane={pane} projection={projection} axis={axis}>
+        {headers.map(({ label, start, end, isSelected }) => (
+          <HeaderCell
+            key={label}
+            axis={axis}
+            label={label}
+            start={(start - projection[axis]) * zoom}
+            end={(end - projection[axis]) * zoom}
+            thickness={thickness}
+            maxFontSize={maxFontSize}
+            isSelected={isSelected}
+          />
+        ))}
+      </SheetLayer>
+    </PaneClip>
+  );
+});
+
+interface HeadersProps {
+  scene: Scene;
+}
+
+/** Hidden from screen readers, which get the reference with each cell. */
+export const Headers = ({ scene: { panes, zoom, metrics } }: HeadersProps): ReactNode => {
+  const { width, height } = metrics.headerSize;
+  const columnPanes = panes.filter((pane) => !pane.hasFrozenRows);
+  const rowPanes = panes.filter((pane) => !pane.hasFrozenColumns);
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, gridStyles.untouchable]}>
+      {columnPanes.map((pane) => (
+        <Header key={pane.key} axis="x" pane={pane} zoom={zoom} thickness={height} />
+      ))}
+      {rowPanes.map((pane) => (
+        <Header key={pane.key} axis="y" pane={pane} zoom={zoom} thickness={width} />
+      ))}
+      <View className="border-b border-r border-gridLine bg-gridHeader" style={{ width, height }} />
+    </View>
+  );
+};

@@ -1,0 +1,43 @@
+import { memo, type ReactNode } from 'react';
+
+import { getLayerProjection } from '@/workbook/layout/layers';
+import type { PaneScene } from '@/workbook/layout/scene';
+
+import { CellTextView } from './CellTextView';
+import { PictureLayer } from './drawings/PictureLayer';
+import { Shapes } from './drawings/Shapes';
+import { PaneClip } from './PaneClip';
+import { CopiedRangeOutline } from './selection/CopiedRangeOutline';
+import { SelectionOutlines } from './selection/SelectionOutlines';
+import { TargetBadges } from './selection/TargetBadges';
+import { SheetLayer } from './SheetLayer';
+import { TileLayers } from './TileLayers';
+
+interface PaneProps {
+  pane: PaneScene;
+  zoom: number;
+}
+
+/** The scrolling part of the sheet, or one of its frozen parts. */
+export const Pane = memo(function Pane({ pane, zoom }: PaneProps): ReactNode {
+  const projection = getLayerProjection(pane.mountedBounds, zoom);
+  return (
+    <PaneClip pane={pane}>
+      <TileLayers pane={pane} />
+      {pane.detachedTexts.length > 0 && (
+        <SheetLayer pane={pane} projection={projection}>
+          {pane.detachedTexts.map((text) => (
+            <CellTextView key={text.reference} text={text} {...projection} />
+          ))}
+        </SheetLayer>
+      )}
+      <PictureLayer pane={pane} />
+      <SheetLayer pane={pane} projection={projection}>
+        <Shapes pane={pane} projection={projection} />
+        <SelectionOutlines pane={pane} projection={projection} />
+        <CopiedRangeOutline pane={pane} projection={projection} />
+        <TargetBadges pane={pane} projection={projection} />
+      </SheetLayer>
+    </PaneClip>
+  );
+});

@@ -1,0 +1,45 @@
+import { useEffect, useLayoutEffect, useState, useSyncExternalStore } from 'react';
+import { PixelRatio } from 'react-native';
+
+import { useStaleCellsStore } from '@/stores/staleCells.store';
+import { useViewportStore } from '@/stores/viewport.store';
+import { useSession, useWorkbookStore } from '@/stores/workbook.store';
+import type { GridFrame } from '@/workbook/layout/gridMetrics';
+import { createInitialView, createSavedViewport } from '@/workbook/layout/initialView';
+import type { Scene } from '@/workbook/layout/scene';
+import { SceneController } from '@/workbook/layout/sceneController';
+import type { Sheet } from '@/workbook/workbook';
+
+const useSaveViewportOnUnmount = (controller: SceneController, sheetId: string): void => {
+  const draftId = useSession((session) => session.draftId);
+  useEffect(
+    () => () => {
+      // Once the workbook is closed, the store belongs to the next one.
+      if (useWorkbookStore.getState().session?.draftId !== draftId) return;
+      useViewportStore.getState().saveViewport(sheetId, createSavedViewport(controller.getView()));
+    },
+    [controller, draftId, sheetId],
+  );
+};
+
+/** The scene of one sheet, starting where that sheet was last shown. `sheet.id` must not change. */
+export const useScene = (
+  sheet: Sheet,
+  frame: GridFrame,
+): { scene: Scene; controller: SceneController } => {
+  const staleCells = useStaleCellsStore((state) => state.staleCells.get(sheet.id));
+  const [controller] = useState(() => {
+    const savedViewport = useViewportStore.getState().savedViewports[sheet.id];
+    const view = createInitialView(sheet, frame.size.width, savedViewport);
+    const pixelRatio = PixelRatio.get();
+    return new SceneController({ ...view, frame, staleCells, pixelRatio, isPinching: false });
+  });
+
+  useLayoutEffect(
+    () => controller.setContent(sheet, staleCells, frame),
+    [controller, sheet, staleCells, frame],
+  );
+  useSaveViewportOnUnmount(controller, sheet.id);
+
+  return { scene: useSyncExternalStore(controller.subscribe, controller.getScene), controller };
+};

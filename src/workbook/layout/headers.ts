@@ -1,0 +1,38 @@
+import type { Range } from '../range';
+import { formatColumnName } from '../reference';
+import { listTracks } from './axis';
+import { getBottom, getRight } from './rectangle';
+import type { PaneScene } from './scene';
+
+interface Header {
+  label: string;
+  start: number;
+  end: number;
+  isSelected: boolean;
+}
+
+export const listColumnHeaders = (
+  { context, mountedBounds }: PaneScene,
+  ranges: readonly Range[],
+): Header[] =>
+  listTracks(context.layout.columns, mountedBounds.x, getRight(mountedBounds)).map(
+    ({ index, start, end }) => ({
+      label: formatColumnName(index),
+      start,
+      end,
+      isSelected: ranges.some((range) => range.firstColumn <= index && index <= range.lastColumn),
+    }),
+  );
+
+export const listRowHeaders = (
+  { context, mountedBounds }: PaneScene,
+  ranges: readonly Range[],
+): Header[] =>
+  listTracks(context.layout.rows, mountedBounds.y, getBottom(mountedBounds)).map(
+    ({ index, start, end }) => ({
+      label: String(index + 1),
+      start,
+      end,
+      isSelected: ranges.some((range) => range.firstRow <= index && index <= range.lastRow),
+    }),
+  );

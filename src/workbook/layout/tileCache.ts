@@ -1,0 +1,101 @@
+import partition from 'lodash/partition';
+import uniqBy from 'lodash/uniqBy';
+
+import type { PaneView } from './panes';
+import { intersectRectangles } from './rectangle';
+import { buildTile, type Tile, type TileContent } from './tile';
+import { listTileAddresses, type TileAddress } from './tileGrid';
+import type { PositionedText, TileContext } from './tileTexts';
+
+/** The mounted tiles of a pane, by key. */
+export type TileCache = ReadonlyMap<string, Tile>;
+
+/** Counted in views, and shared by all panes: `updateTileCache` subtracts what it uses. */
+export interface ViewBudget {
+  /** How many more views may be created in this frame. */
+  newViewCount: number;
+  /** How many more views may be mounted. Only tiles that are off screen are refused. */
+  totalViewCount: number;
+  /** Set when a tile had to be left for a later frame. */
+  hasDeferredTiles: boolean;
+}
+
+export interface TileRequest {
+  context: TileContext;
+  view: PaneView;
+  zoom: number;
+}
+
+/** The `Svg`, its group, the grid lines and the container of the texts. */
+const FIXED_VIEWS_PER_TILE = 4;
+
+const countViews = ({ paths, texts }: TileContent): number =>
+  FIXED_VIEWS_PER_TILE + paths.fills.length + paths.borders.length + texts.length;
+
+const isVisible = ({ bounds }: TileAddress, view: PaneView): boolean =>
+  intersectRectangles(bounds, view.visibleBounds) !== null;
+
+const buildTileWithinBudget = (
+  context: TileContext,
+  address: TileAddress,
+  budget: ViewBudget,
+): Tile | undefined => {
+  if (budget.newViewCount <= 0) {
+    budget.hasDeferredTiles = true;
+    return undefined;
+  }
+  const tile = buildTile(context, address);
+  budget.newViewCount -= countViews(tile.content);
+  return tile;
+};
+
+/** The visible tiles of other zooms that show where `missingAddresses` are still blank. */
+const listFallbackTiles = (
+  cache: TileCache,
+  { view, zoom }: TileRequest,
+  missingAddresses: TileAddress[],
+): [string, Tile][] =>
+  [...cache].filter(
+    ([, { content }]) =>
+      content.zoom !== zoom &&
+      isVisible(content, view) &&
+      missingAddresses.some(({ bounds }) => intersectRectangles(bounds, content.bounds)),
+  );
+
+/** Drops the tiles that have left the overscan area, and builds missing ones, visible ones first. */
+export const updateTileCache = (
+  cache: TileCache,
+  request: TileRequest,
+  budget: ViewBudget,
+): TileCache => {
+  const { context, view, zoom } = request;
+  const addresses = listTileAddresses(view.overscanBounds, zoom);
+  const [visibleAddresses, overscanAddresses] = partition(addresses, (address) =>
+    isVisible(address, view),
+  );
+  const tiles = new Map<string, Tile>();
+  const addTile = (address: TileAddress): void => {
+    const tile = cache.get(address.key) ?? buildTileWithinBudget(context, address, budget);
+    if (!tile) return;
+    tiles.set(address.key, tile);
+    budget.totalViewCount -= countViews(tile.content);
+  };
+  visibleAddresses.forEach(addTile);
+  for (const address of overscanAddresses) if (budget.totalViewCount > 0) addTile(address);
+
+  const missingAddresses = visibleAddresses.filter(({ key }) => !tiles.has(key));
+  if (missingAddresses.length === 0) return tiles;
+  return new Map([...listFallbackTiles(cache, request, missingAddresses), ...tiles]);
+};
+
+/** The texts that reach into a visible tile from a tile that is not mounted. */
+export const listDetachedTexts = (
+  cache: TileCache,
+  { view, zoom }: TileRequest,
+): PositionedText[] =>
+  uniqBy(
+    [...cache.values()]
+      .filter(({ content }) => content.zoom === zoom && isVisible(content, view))
+      .flatMap(({ incomingTexts }) => incomingTexts.filter(({ ownerKey }) => !cache.has(ownerKey))),
+    ({ reference }) => reference,
+  );
