@@ -26,6 +26,11 @@ const printWorkbook = async (filePath: string): Promise<void> => {
   }
 };
 
+// A reader such as `head` may close the pipe early.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 const [filePath, ...extraArguments] = process.argv.slice(2);
 if (!filePath || extraArguments.length > 0) {
   console.error('Usage: npm run -s dump -- FILE');

@@ -1,9 +1,10 @@
 import { format, formatColor, type FormatOptions, isValidFormat } from 'numfmt';
 
+import { adaptNumberFormat } from './adaptNumberFormat';
 import type { CellValue } from './cell';
 import type { CellPosition } from './range';
 import { getCell } from './sheetCells';
-import type { HexColor, StyleSource } from './style';
+import type { DisplaySettings, HexColor } from './style';
 import type { Sheet } from './workbook';
 
 interface DisplayText {
@@ -11,8 +12,6 @@ interface DisplayText {
   /** The color that the number format selects, which takes precedence over the font's. */
   color: HexColor | null;
 }
-
-type DisplaySettings = Pick<StyleSource, 'isDate1904' | 'locale'>;
 
 const GENERAL_FORMAT = 'General';
 
@@ -54,7 +53,9 @@ export const formatCellValue = (
   if (typeof value === 'boolean' || !isValidFormat(numberFormat)) {
     return { text: format(GENERAL_FORMAT, value, options), color: null };
   }
-  return { text: format(numberFormat, value, options), color: getFormatColor(numberFormat, value) };
+  const pattern =
+    typeof value === 'number' ? adaptNumberFormat(numberFormat, value, options) : numberFormat;
+  return { text: format(pattern, value, options), color: getFormatColor(numberFormat, value) };
 };
 
 /** The text that the cell displays. It is empty for a formula without a cached result. */

@@ -1,4 +1,4 @@
-import { BYTES_PER_MEGABYTE } from './limits';
+import { BYTES_PER_MEGABYTE, MAX_FILE_BYTES } from './limits';
 
 /** The inflated size of one part. */
 export const MAX_PART_BYTES = 200 * BYTES_PER_MEGABYTE;
@@ -24,3 +24,9 @@ export class FileLimitError extends Error {
     this.limit = limit;
   }
 }
+
+export const assertFileSize = (sizeBytes: number): void => {
+  if (sizeBytes <= MAX_FILE_BYTES) return;
+  const message = `sizeBytes ${sizeBytes} exceeds MAX_FILE_BYTES ${MAX_FILE_BYTES}`;
+  throw new FileLimitError('fileSize', message);
+};

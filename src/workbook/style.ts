@@ -88,15 +88,19 @@ export interface ResolvedStyle {
   isFormulaHidden: boolean;
 }
 
+/** What the displayed text of a value depends on, besides its number format. */
+export interface DisplaySettings {
+  isDate1904: boolean;
+  /** A locale that numfmt defines. */
+  locale: string;
+}
+
 /** The styles of the original file, shared by all of its sheets. */
-export interface StyleSource {
+export interface StyleSource extends DisplaySettings {
   /** Returns the same object for the same `styleIndex`, and the default style for an unknown one. */
   getStyle: (styleIndex: number) => ResolvedStyle;
   /** The width in px of the widest digit of the default font: the unit of column widths. */
   maxDigitWidth: number;
-  isDate1904: boolean;
-  /** The numfmt locale in which values are displayed. */
-  locale: string;
 }
 
 export const DEFAULT_STYLE: ResolvedStyle = {

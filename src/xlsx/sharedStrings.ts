@@ -48,12 +48,9 @@ export class SharedStrings {
   /** The indexes of the strings that contain `foldedQuery`, in their text or phonetic text. */
   async findIndexes(foldedQuery: string, signal?: AbortSignal): Promise<Set<number>> {
     const indexes = new Set<number>();
-    let index = 0;
-    const visitSpan = ({ start, end }: XmlSpan): void => {
-      if (foldText(extractText(this.xml.slice(start, end))).includes(foldedQuery)) {
-        indexes.add(index);
-      }
-      index += 1;
+    const visitSpan = ({ start, end }: XmlSpan, index: number): void => {
+      const foldedText = foldText(extractText(this.xml.slice(start, end)));
+      if (foldedText.includes(foldedQuery)) indexes.add(index);
     };
     await forEachInBatches(this.spans, visitSpan, { signal });
     return indexes;

@@ -37,10 +37,13 @@ export interface SheetEntry extends Pick<
 const OTHER_FORMAT_PATTERN = /macroEnabled|template/i;
 const PRINT_AREA_PATTERN = /^(?:_xlnm\.)?Print_Area$/i;
 
+/** By relationship type. The tab of a VBA module has no relationship. */
 const SHEET_KINDS = new Map<string | undefined, SheetSource['kind']>([
-  ['worksheet', 'worksheet'],
   ['chartsheet', 'chartsheet'],
   ['dialogsheet', 'dialogsheet'],
+  ['xlMacrosheet', 'macrosheet'],
+  ['xlIntlMacrosheet', 'macrosheet'],
+  [undefined, 'macrosheet'],
 ]);
 
 export const findWorkbookPath = async (zipPackage: ZipPackage): Promise<string> => {
@@ -89,7 +92,7 @@ export const parseSheetEntries = (
       throw new UnsupportedFileError(`the part of sheet ${name} is missing`);
     }
     const id = getSourceId(index);
-    const kind = SHEET_KINDS.get(typeName) ?? 'macrosheet';
+    const kind = SHEET_KINDS.get(typeName) ?? 'worksheet';
     return { id, name, kind, isHidden, partPath, printArea: findPrintArea(definedNames, id) };
   });
   // A workbook needs one visible sheet.

@@ -1,5 +1,4 @@
 import type { Picture, Shape } from '@/workbook/drawing';
-import { UnsupportedFileError } from '@/workbook/fileErrors';
 
 import { forEachInBatches } from '../forEachInBatches';
 import { findRelationship, readRelationships, type Relationship } from '../relationships';
@@ -67,15 +66,14 @@ const parseObjects = async (
   return objects;
 };
 
-/** Reads the part that a sheet's `drawing` element refers to. */
+/** Reads the part that a sheet's `drawing` element refers to. Some producers omit an empty one. */
 export const readDrawing = async (
   zipPackage: ZipPackage,
   sheetRelationships: readonly Relationship[],
   drawingElement: OptionalElement,
 ): Promise<Drawing | null> => {
-  if (!drawingElement) return null;
   const partPath = findRelationship(sheetRelationships, drawingElement)?.partPath;
-  if (!partPath) throw new UnsupportedFileError('the drawing element refers to a missing part');
+  if (!partPath) return null;
   const root = await zipPackage.readXml(partPath);
   const relationships = await readRelationships(zipPackage, partPath);
   return { partPath, root, relationships, ...(await parseObjects(root, relationships)) };

@@ -25,6 +25,8 @@ export interface RowSpan extends XmlSpan {
   lastColumn: number;
 }
 
+/** A row without an `r` attribute takes its number from a cell, or else follows the previous row. */
+const CELL_ROW_NUMBER_PATTERN = /<[^>]*\sr\s*=\s*["'][A-Z]+(\d+)/;
 /** In points. */
 const MAX_STORED_ROW_HEIGHT = 409.5;
 
@@ -100,7 +102,8 @@ export const indexRows = async (part: SectionedPart, options: TaskOptions): Prom
     const rowXml = part.xml.slice(start, end);
     const startTag = rowXml.slice(0, rowXml.indexOf('>'));
     const reference = REFERENCE_PATTERN.exec(startTag);
-    row = reference ? Number(reference[1]) - 1 : row + 1;
+    const rowNumber = reference?.[1] || CELL_ROW_NUMBER_PATTERN.exec(rowXml)?.[1];
+    row = rowNumber ? Number(rowNumber) - 1 : row + 1;
     const lastColumn = findLastColumn(rowXml, prefix);
     checkSheetBounds(row, lastColumn);
     const properties = getProperties(reference ? startTag.replace(reference[0], '') : startTag);

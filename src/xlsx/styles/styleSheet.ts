@@ -1,6 +1,7 @@
 import memoize from 'lodash/memoize';
 
 import {
+  type DisplaySettings,
   type Font,
   HORIZONTAL_ALIGNMENTS,
   type ResolvedStyle,
@@ -31,8 +32,6 @@ import { parseFillColor } from './fills';
 import { getMaxDigitWidth, parseFont } from './fonts';
 import { parseNumberFormats } from './numberFormats';
 
-type DisplaySettings = Pick<StyleSource, 'isDate1904' | 'locale'>;
-
 const RECORD_NAMES = ['xf', 'font', 'fill', 'border', 'dxf'];
 
 const parseAlignment = (alignment: OptionalElement) => ({
@@ -45,7 +44,7 @@ const parseAlignment = (alignment: OptionalElement) => ({
   shrinkToFit: getBooleanAttribute(alignment, 'shrinkToFit'),
 });
 
-/** The styles part. Records are parsed on first use, because old files hold thousands of unused ones. */
+/** The styles part. A record is parsed on first use: old files hold thousands of unused ones. */
 export class StyleSheet implements StyleSource {
   readonly part: SectionedPart;
   readonly palette: Palette;

@@ -3,7 +3,8 @@ import { decodeXstring, escapeXml, unescapeXml } from './escape';
 
 const SPECIAL_MARKUP_PATTERN = /<!--[^]*?-->|<\?[^]*?\?>|<!\[CDATA\[([^]*?)\]\]>/g;
 const TAG_PATTERN = /(?:<[^>]*>)+/g;
-const INDENTATION_PATTERN = />\s*\n\s*</g;
+/** White space between tags, unless it is the content of a `t` element. */
+const INDENTATION_PATTERN = />\s+<(?!\/(?:[^\s<>:]+:)?t\s*>)/g;
 
 /** Removes comments and processing instructions, and turns CDATA sections into escaped text. */
 export const removeSpecialMarkup = (xml: string): string =>
@@ -14,7 +15,8 @@ export const removeSpecialMarkup = (xml: string): string =>
 /** The unescaped text of all the elements in `xml`, joined without a separator. */
 export const extractText = (xml: string): string => {
   const plainXml = removeSpecialMarkup(xml);
-  const compactXml = xml.includes('\n') ? plainXml.replace(INDENTATION_PATTERN, '><') : plainXml;
+  const isIndented = xml.includes('\n') || xml.includes('> ');
+  const compactXml = isIndented ? plainXml.replace(INDENTATION_PATTERN, '><') : plainXml;
   return decodeXstring(unescapeXml(compactXml.replace(TAG_PATTERN, '')));
 };
 

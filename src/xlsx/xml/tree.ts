@@ -86,7 +86,7 @@ export const parseXml = (xml: string): XmlElement => {
   return element;
 };
 
-/** Checks and parses a whole part, yielding between the children of its root element. */
+/** Checks and parses a whole part, yielding after every `PARSE_BATCH_LENGTH` characters. */
 export const parseXmlDocument = async (xml: string, signal?: AbortSignal): Promise<XmlElement> => {
   const { start, contentStart, contentEnd, end, children } = await scanChildren(xml, signal);
   const parseBatch = (content: string): XmlElement =>
@@ -95,9 +95,11 @@ export const parseXmlDocument = async (xml: string, signal?: AbortSignal): Promi
   let batchStart = contentStart;
   for (const child of children) {
     if (child.end - batchStart < PARSE_BATCH_LENGTH) continue;
-    batches.push(parseBatch(xml.slice(batchStart, child.end)).children);
-    batchStart = child.end;
+    batches.push(parseBatch(xml.slice(batchStart, child.start)).children);
     await yieldWhenDue(signal);
+    const isLarge = child.end - child.start >= PARSE_BATCH_LENGTH;
+    if (isLarge) batches.push([await parseXmlDocument(xml.slice(child.start, child.end), signal)]);
+    batchStart = isLarge ? child.end : child.start;
   }
   const root = parseBatch(xml.slice(batchStart, contentEnd));
   return { ...root, children: [...batches, root.children].flat() };

@@ -60,6 +60,20 @@ export const loadEntries = async (bytes: Uint8Array): Promise<ZipEntry[]> => {
   }
 };
 
+const createStreamError = (cause: Error): Error =>
+  new UnsupportedFileError(`zip entry is damaged: ${cause.message}`, { cause });
+
+export const readFirstChunk = (stream: ZipStream): Promise<Uint8Array> =>
+  new Promise((resolve, reject) => {
+    stream.on('data', (chunk) => {
+      stream.pause();
+      resolve(chunk);
+    });
+    stream.on('error', (cause) => reject(createStreamError(cause)));
+    stream.on('end', () => resolve(new Uint8Array()));
+    stream.resume();
+  });
+
 /**
  * Passes each chunk to `consumeChunk`, in order. The stream is paused meanwhile, which provides
  * back-pressure and lets the UI paint: jszip's own scheduling is a microtask on a phone.
@@ -84,9 +98,7 @@ export const consumeStream = (
       });
       queue.catch(reject);
     });
-    stream.on('error', (cause) =>
-      reject(new UnsupportedFileError(`zip entry is damaged: ${cause.message}`, { cause })),
-    );
+    stream.on('error', (cause) => reject(createStreamError(cause)));
     stream.on('end', () => resolve(queue));
     stream.resume();
   });

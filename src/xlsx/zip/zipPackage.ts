@@ -1,13 +1,17 @@
-import { crc32 } from '@exodus/bytes/crc.js';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
 import { type TaskOptions, yieldWhenDue } from '@/helpers/task';
-import { FileLimitError, MAX_PART_BYTES, UnsupportedFileError } from '@/workbook/fileErrors';
-import { MAX_FILE_BYTES } from '@/workbook/limits';
+import {
+  assertFileSize,
+  FileLimitError,
+  MAX_PART_BYTES,
+  UnsupportedFileError,
+} from '@/workbook/fileErrors';
 
 import { getPartKey, normalizePartPath } from '../partPaths';
 import { parseXmlDocument, type XmlElement } from '../xml/tree';
-import { consumeStream, loadEntries, type ZipEntry } from './entries';
+import { computeChecksum } from './checksum';
+import { consumeStream, readFirstChunk, loadEntries, type ZipEntry } from './entries';
 
 const checkPartSize = (path: string, sizeBytes: number): void => {
   if (sizeBytes <= MAX_PART_BYTES) return;
@@ -29,10 +33,9 @@ const inflateEntry = async (
     onProgress?.(Math.min(1, inflatedSize / uncompressedSize));
   };
   await consumeStream(zipObject.internalStream('uint8array'), appendChunk, signal);
-  if (crc32(bytes) !== checksum) {
+  if ((await computeChecksum(bytes, signal)) !== checksum) {
     throw new UnsupportedFileError(`part ${zipObject.name} does not match its CRC-32`);
   }
-  await yieldWhenDue(signal);
   return bytes;
 };
 
@@ -72,6 +75,12 @@ export class ZipPackage {
     return text;
   }
 
+  /** Decodes the first 16 KB of a part, without inflating the rest or verifying its checksum. */
+  async readTextStart(path: string): Promise<string> {
+    const stream = this.getEntry(path).zipObject.internalStream('uint8array');
+    return legacyHookDecode(await readFirstChunk(stream));
+  }
+
   /** Returns the root element as a new tree, which the caller may modify. */
   async readXml(path: string, options: TaskOptions = {}): Promise<XmlElement> {
     return parseXmlDocument(await this.readText(path, options), options.signal);
@@ -79,9 +88,6 @@ export class ZipPackage {
 }
 
 export const openPackage = async (bytes: Uint8Array): Promise<ZipPackage> => {
-  if (bytes.length > MAX_FILE_BYTES) {
-    const message = `bytes.length ${bytes.length} exceeds MAX_FILE_BYTES ${MAX_FILE_BYTES}`;
-    throw new FileLimitError('fileSize', message);
-  }
+  assertFileSize(bytes.length);
   return new ZipPackage(await loadEntries(bytes));
 };
