@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import './setupLayout';
 
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';

@@ -4,6 +4,7 @@ import { documentTargetService } from './documentTarget.service';
 import { galleryService } from './gallery.service';
 import { hapticsService } from './haptics.service';
 import { imageService } from './images.service';
+import { addWhiteBackground } from './imagesBackground.service';
 import { localeService } from './locale.service';
 import type { Services } from './services';
 import { shareService } from './share.service';
@@ -15,7 +16,7 @@ export const createDeviceServices = (): Services => ({
   sharing: shareService,
   camera: cameraService,
   gallery: galleryService,
-  images: imageService,
+  images: addWhiteBackground(imageService),
   haptics: hapticsService,
   locale: localeService,
 });

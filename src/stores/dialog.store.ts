@@ -49,6 +49,11 @@ export const showDialog = <ChoiceId extends string>(
     });
   });
 
+/** Shows a dialog with one OK button, and resolves when it closes. */
+export const showAlert = async (content: Omit<DialogRequest, 'choices'>): Promise<void> => {
+  await showDialog({ ...content, choices: [{ id: 'ok', label: 'OK' }] });
+};
+
 interface ConfirmationRequest extends Omit<DialogRequest, 'choices'> {
   confirmLabel: string;
   isDestructive?: boolean;

@@ -28,6 +28,7 @@ export interface CellMatch {
 
 interface FindOptions {
   signal?: AbortSignal;
+  maxCount?: number;
   /** Receives all matches so far, each time there are more. */
   onMatches?: (matches: CellMatch[]) => void;
 }
@@ -83,7 +84,7 @@ const listRowsToScan = async (
 export const findCells = async (
   sheet: Sheet,
   query: string,
-  { signal, onMatches }: FindOptions = {},
+  { signal, maxCount = MAX_MATCH_COUNT, onMatches }: FindOptions = {},
 ): Promise<CellMatch[]> => {
   const foldedQuery = foldText(query.trim());
   if (foldedQuery === '') return [];
@@ -92,9 +93,9 @@ export const findCells = async (
     await yieldWhenDue(signal);
     const rowMatches = findRowMatches(sheet, row, foldedQuery);
     if (rowMatches.length === 0) continue;
-    matches = [...matches, ...rowMatches].slice(0, MAX_MATCH_COUNT);
+    matches = [...matches, ...rowMatches].slice(0, maxCount);
     onMatches?.(matches);
-    if (matches.length === MAX_MATCH_COUNT) break;
+    if (matches.length === maxCount) break;
   }
   return matches;
 };
