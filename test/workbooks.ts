@@ -1,6 +1,7 @@
 import type { CellPosition, Range } from '@/workbook/range';
 import { parseCellReference, parseRangeReference } from '@/workbook/reference';
-import { loadSheets, type Sheet, type Workbook } from '@/workbook/workbook';
+import type { CellSource } from '@/workbook/source';
+import { getCellSource, loadSheets, type Sheet, type Workbook } from '@/workbook/workbook';
 import { readWorkbook } from '@/xlsx/readWorkbook';
 
 import { buildXlsx, type SheetDefinition, type XlsxDefinition } from './buildXlsx';
@@ -37,3 +38,8 @@ export const buildSheet = async (
   sheet: SheetDefinition,
   definition?: XlsxDefinition,
 ): Promise<Sheet> => getSheetAt(await buildWorkbook({ ...definition, sheets: [sheet] }));
+
+export const buildCellSource = async (
+  sheet: SheetDefinition,
+  definition?: XlsxDefinition,
+): Promise<CellSource> => getCellSource(await buildSheet(sheet, definition));

@@ -6,26 +6,30 @@ import { forEachInBatches } from './forEachInBatches';
 import { listRelatedPaths, type Relationship } from './relationships';
 import { parseRichText } from './richText';
 import type { StyleSheet } from './styles/styleSheet';
-import { extractText } from './xml/markup';
-import { scanChildren, type XmlSpan } from './xml/scanner';
+import { createAttributePattern, extractText } from './xml/markup';
+import { scanChildren, type XmlContainer, type XmlSpan } from './xml/scanner';
 import { parseSpan } from './xml/sectionedPart';
 import type { ZipPackage } from './zip/zipPackage';
 
+const UNIQUE_COUNT_PATTERN = createAttributePattern('uniqueCount');
+
 /** The shared string table. A string is parsed when a cell first needs it. */
 export class SharedStrings {
+  readonly count: number;
+  /** True when the table is empty, or has fewer strings than it declares. */
+  readonly mayBeIncomplete: boolean;
   private readonly xml: string;
   private readonly spans: readonly XmlSpan[];
   private readonly styles: StyleSheet;
   private readonly contents = new Map<number, CellContent>();
 
-  constructor(xml: string, spans: readonly XmlSpan[], styles: StyleSheet) {
+  constructor(xml: string, root: XmlContainer, styles: StyleSheet) {
+    const declaredCount = UNIQUE_COUNT_PATTERN.exec(xml.slice(root.start, root.contentStart))?.[1];
+    this.count = root.children.length;
+    this.mayBeIncomplete = this.count === 0 || this.count < Number(declaredCount);
     this.xml = xml;
-    this.spans = spans;
+    this.spans = root.children;
     this.styles = styles;
-  }
-
-  get count(): number {
-    return this.spans.length;
   }
 
   getContent(index: number): CellContent {
@@ -65,8 +69,7 @@ export const readSharedStrings = async (
   options: TaskOptions,
 ): Promise<SharedStrings> => {
   const [path] = listRelatedPaths(relationships, 'sharedStrings');
-  const xml = path ? await zipPackage.readText(path, options) : '';
   // Some producers write a part of zero bytes for a workbook without strings.
-  const spans = xml ? (await scanChildren(xml, options.signal)).children : [];
-  return new SharedStrings(xml, spans, styles);
+  const xml = (path && (await zipPackage.readText(path, options))) || '<sst/>';
+  return new SharedStrings(xml, await scanChildren(xml, options.signal), styles);
 };

@@ -9,6 +9,7 @@ export const STYLE_PATTERN = createAttributePattern('s');
 export const CELL_OPENING = '<c r="';
 
 const PREFIX_PATTERN = /(<\/?)[^\s<>:]+:/g;
+const REGULAR_CELL_PATTERN = /^\S+ r="([A-Z]+)\d/;
 const IRREGULAR_CELL_PATTERN = /<c(?! r="[A-Z]+\d)[\s/>]/;
 const CELL_TAG_PATTERN = /<c(?=[\s/>])([^>]*)>/g;
 
@@ -36,18 +37,16 @@ export const normalizeRowXml = (rowXml: string): string => {
   return IRREGULAR_CELL_PATTERN.test(xml) ? normalizeCellTags(xml) : xml;
 };
 
+/** Returns -1 unless a cell whose first attribute is its reference starts at `offset`. */
 const parseColumnAt = (xml: string, offset: number): number =>
-  parseColumnName(xml.slice(offset, offset + 3));
+  parseColumnName(REGULAR_CELL_PATTERN.exec(xml.slice(offset))?.[1] ?? '');
 
 /** Returns -1 for a row without cells. `prefix` is the namespace prefix of the sheet's elements. */
 export const findLastColumn = (rowXml: string, prefix: string): number => {
   // This runs for every row on opening, so it normalizes only when the last cell is irregular.
-  const opening = `<${prefix}c r="`;
-  const start = rowXml.lastIndexOf(`<${prefix}c`);
-  const isRegular = rowXml.startsWith(opening, start);
-  const column = isRegular ? parseColumnAt(rowXml, start + opening.length) : -1;
+  const plainXml = removeSpecialMarkup(rowXml);
+  const column = parseColumnAt(plainXml, plainXml.lastIndexOf(`<${prefix}c`));
   if (column >= 0) return column;
-  const xml = normalizeRowXml(rowXml);
-  const cellStart = xml.lastIndexOf(CELL_OPENING);
-  return cellStart < 0 ? -1 : parseColumnAt(xml, cellStart + CELL_OPENING.length);
+  const normalizedXml = normalizeRowXml(plainXml);
+  return parseColumnAt(normalizedXml, normalizedXml.lastIndexOf(CELL_OPENING));
 };

@@ -7,7 +7,7 @@ import { formatColumnName } from '@/workbook/reference';
 import type { CellSource } from '@/workbook/source';
 
 import type { SharedStrings } from '../sharedStrings';
-import { extractText } from '../xml/markup';
+import { extractText, removeSpecialMarkup } from '../xml/markup';
 import { parseNumber } from '../xml/query';
 import type { RowIndex } from './rowIndex';
 import { CELL_OPENING, normalizeRowXml, STYLE_PATTERN } from './rowMarkup';
@@ -18,22 +18,23 @@ const SHARED_STRING_PATTERN = /["']s["'][^>]*>\s*<(?:[^\s<>:]+:)?v[^>]*>\s*(\d+)
 const LONG_DECIMAL_PATTERN = />(-?\d+\.\d{8,}(?:e[+-]?\d+)?)</gi;
 const SIGNIFICANT_DIGIT_COUNT = 15;
 
-const hasSharedString = (xml: string, isMatch: (index: number) => boolean): boolean => {
+const hasSharedString = (cellsXml: string, isMatch: (index: number) => boolean): boolean => {
+  const xml = removeSpecialMarkup(cellsXml);
   SHARED_STRING_PATTERN.lastIndex = 0;
   let match = SHARED_STRING_PATTERN.exec(xml);
   while (match && !isMatch(Number(match[1]))) match = SHARED_STRING_PATTERN.exec(xml);
   return match !== null;
 };
 
-/** Without this check, a sheet whose shared strings part is missing would look blank. */
+/** Without this check, cells whose shared strings are missing would look blank. */
 export const checkSharedStrings = async (
   rows: RowIndex,
-  { count }: SharedStrings,
+  { count, mayBeIncomplete }: SharedStrings,
 ): Promise<void> => {
-  if (count > 0) return;
+  if (!mayBeIncomplete) return;
   await rows.scanRows((rowXml, row) => {
-    if (!hasSharedString(rowXml, () => true)) return;
-    throw new UnsupportedFileError(`row ${row} uses shared strings, but the package has none`);
+    if (!hasSharedString(rowXml, (index) => index >= count)) return;
+    throw new UnsupportedFileError(`row ${row} refers to a shared string past count ${count}`);
   });
 };
 

@@ -1,3 +1,4 @@
+import findKey from 'lodash/findKey';
 import { getFormatFromId, listLocales } from 'numfmt';
 
 import {
@@ -9,6 +10,8 @@ import {
 
 /** Format codes with the ids that denote them (ECMA-376 part 1, 18.8.30). */
 type FormatIds = Record<string, number[]>;
+
+const LAST_BUILT_IN_FORMAT_ID = 81;
 
 const JAPANESE_FORMATS: FormatIds = {
   '[$-411]ge.m.d': [27, 36, 50, 57],
@@ -74,9 +77,12 @@ export const resolveLocale = (languageTag: string): string => {
   return candidates.find((locale) => listLocales().includes(locale)) ?? FALLBACK_LOCALE;
 };
 
-const getBuiltInFormat = (formatId: number, locale: string): string =>
-  Object.entries(EAST_ASIAN_FORMATS[locale] ?? {}).find(([, ids]) => ids.includes(formatId))?.[0] ??
-  getFormatFromId(formatId, locale);
+const getBuiltInFormat = (formatId: number, locale: string): string => {
+  // numfmt uses higher ids for formats of its own.
+  if (formatId > LAST_BUILT_IN_FORMAT_ID) return 'General';
+  const localFormat = findKey(EAST_ASIAN_FORMATS[locale], (ids) => ids.includes(formatId));
+  return localFormat ?? getFormatFromId(formatId, locale);
+};
 
 /** Returns a function from a `numFmtId` to its format code. */
 export const parseNumberFormats = (
