@@ -4,8 +4,8 @@ import { TaskCanceledError } from '@/helpers/task';
 import type { DocumentReference } from '@/services/documents';
 import type { Services } from '@/services/services';
 import { useDraftsStore } from '@/stores/drafts.store';
-import { FileLimitError } from '@/workbook/fileErrors';
-import { LARGE_FILE_BYTES, MAX_FILE_BYTES } from '@/workbook/limits';
+import { assertFileSize } from '@/workbook/fileErrors';
+import { LARGE_FILE_BYTES } from '@/workbook/limits';
 
 import { createSession } from './createSession';
 import { confirmLargeFile, offerDraft } from './openDialogs';
@@ -18,12 +18,7 @@ const openWithoutDraft = async (
   document: DocumentReference,
 ): Promise<OpenOutcome> => {
   const { sizeBytes } = document;
-  if (sizeBytes > MAX_FILE_BYTES) {
-    throw new FileLimitError(
-      'fileSize',
-      `sizeBytes ${sizeBytes} exceeds MAX_FILE_BYTES ${MAX_FILE_BYTES}`,
-    );
-  }
+  assertFileSize(sizeBytes);
   if (sizeBytes > LARGE_FILE_BYTES && !(await confirmLargeFile(document))) return null;
   await createSession(services, document);
   // Its thumbnail step waits for the storage lock, which the caller holds.

@@ -14,7 +14,7 @@ type ChoiceId = 'close' | 'pick';
 
 const RESAVE_ADVICE = 'Save it again in Excel, then open that copy.';
 
-const LIMIT_MESSAGES: Record<FileLimit, string> = {
+export const LIMIT_MESSAGES: Record<FileLimit, string> = {
   fileSize: `This file is over the ${MAX_FILE_BYTES / BYTES_PER_MEGABYTE} MB limit. Split it, or compress its pictures, on a computer first.`,
   partSize: `Part of this file is over the ${MAX_PART_BYTES / BYTES_PER_MEGABYTE} MB limit once it is unpacked. Split its largest sheet on a computer first.`,
   partCount: `This file is over the limit of ${MAX_PART_COUNT.toLocaleString('en-GB')} parts (sheets, pictures and charts). Split it on a computer first.`,

@@ -1,3 +1,6 @@
+import noop from 'lodash/noop';
+
+import { createSessionGuard } from '@/actions/photos/sessionGuard';
 import { createThumbnail } from '@/actions/photos/thumbnails';
 import { RECENT_THUMBNAILS_DIRECTORY } from '@/actions/storagePaths';
 import { createUniqueId } from '@/helpers/createUniqueId';
@@ -43,13 +46,11 @@ const updateThumbnail = async (
   recentFileId: string,
   { draftId, workbook }: Session,
 ): Promise<void> => {
-  if (useWorkbookStore.getState().session?.draftId !== draftId) return;
+  const { setThumbnailPath } = useRecentFilesStore.getState();
   const media = findThumbnailMedia(workbook);
-  // The photo of the current thumbnail may be on a sheet that is not loaded.
-  if (!media && !workbook.sheets.every(isSheetLoaded)) return;
-  // When the image cannot be decoded or stored, the entry shows the workbook icon.
-  const path = media ? await keepThumbnail(services, draftId, media).catch(() => null) : null;
-  useRecentFilesStore.getState().setThumbnailPath(recentFileId, path);
+  if (media) setThumbnailPath(recentFileId, await keepThumbnail(services, draftId, media));
+  // Otherwise the photo of the current thumbnail may be on a sheet that is not loaded.
+  else if (workbook.sheets.every(isSheetLoaded)) setThumbnailPath(recentFileId, null);
 };
 
 /** Puts `document` first in the recent files at once, then adds a thumbnail from the open workbook. */
@@ -65,5 +66,10 @@ export const recordRecentFile = async (
   addRecentFile({ id, uri, displayName, sizeBytes, access, lastOpenedAt, thumbnailPath });
 
   const { session } = useWorkbookStore.getState();
-  if (session) await runExclusively(() => updateThumbnail(services, id, session));
+  if (!session) return;
+  const isSessionOpen = createSessionGuard();
+  await runExclusively(async () => {
+    // A thumbnail is decoration: when it cannot be made, the entry keeps its current image or icon.
+    if (isSessionOpen()) await updateThumbnail(services, id, session).catch(noop);
+  });
 };

@@ -4,6 +4,7 @@ import { describeDraft } from '@/actions/drafts/describeDraft';
 import { discardDraft } from '@/actions/drafts/discardDraft';
 import { Button } from '@/components/Button';
 import { useServices } from '@/components/ServicesContext';
+import { removeXlsxExtension } from '@/helpers/removeXlsxExtension';
 import { type DraftSummary, type UnreadableDraft, useDraftsStore } from '@/stores/drafts.store';
 
 import { RecoveryCard } from './RecoveryCard';
@@ -40,7 +41,7 @@ export const DraftCards = ({ onContinue }: DraftCardsProps): ReactNode => {
         <RecoveryCard
           key={draft.draftId}
           icon="history"
-          title={`Unsaved work in ${draft.saveTarget.displayName.replace(/\.xlsx$/i, '')}`}
+          title={`Unsaved work in ${removeXlsxExtension(draft.saveTarget.displayName)}`}
           subtitle={describeDraft(draft)}
         >
           <DiscardButton draft={draft} />

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Page } from '@/components/Page';
+import { useIsLandscape } from '@/components/useIsLandscape';
 
 import { HomeHeader } from './HomeHeader';
 
@@ -14,10 +15,10 @@ interface HomeLayoutProps extends PropsWithChildren {
 
 /** In landscape, the header and the footer move to a side rail, so the list has the full height. */
 export const HomeLayout = ({ footer, children }: HomeLayoutProps): ReactNode => {
-  const { width, height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const footerView = <View className="px-5 pb-5 pt-3">{footer}</View>;
 
-  if (width <= height) {
+  if (!isLandscape) {
     return (
       <Page>
         <HomeHeader />
