@@ -13,7 +13,7 @@ export interface UndoEntry {
   ranges: Range[];
 }
 
-export interface HistoryStep {
+interface HistoryStep {
   entry: UndoEntry;
   previousRevision: number;
   revision: number;

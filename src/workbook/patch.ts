@@ -20,7 +20,7 @@ export interface CellPatchEntry extends CellPosition {
   edit: CellEdit | null;
 }
 
-export interface SheetCreation {
+interface SheetCreation {
   sourceId: string;
   tableNames: Record<string, string>;
   /** The sheet whose overlay the new sheet starts with, or null for an empty overlay. */

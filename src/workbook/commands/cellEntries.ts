@@ -11,7 +11,7 @@ import { assertCellCount } from './commandLimits';
 
 type UpdateCell = (cell: Cell, position: CellPosition) => Cell;
 
-export interface ValueChange extends CellPosition {
+interface ValueChange extends CellPosition {
   before: CellContent;
   after: CellContent;
 }

@@ -1,7 +1,7 @@
 import { applySheetPatch, type PatchEntry, type SheetChanges } from '../patch';
 import type { Sheet } from '../workbook';
 
-/** Returns changes to `sheet`, which already has the changes of the preceding steps. */
+/** Returns further changes to `sheet`, which already has those of the preceding steps. */
 type LayoutStep = (sheet: Sheet) => Pick<SheetChanges, 'rowHeights' | 'pictures'>;
 
 /** Concatenates two lists of entries. The last entry of each key wins. */

@@ -7,16 +7,10 @@ import {
   getLastPicture,
   getPictureReferences,
   getValues,
-  parseMarker,
   parseRanges,
   PHOTO_FILE,
 } from '@test/commands';
-import {
-  buildPictureWorkbook,
-  buildTableWorkbook,
-  createOneCellAnchor,
-  setInCellPicture,
-} from '@test/sheetParts';
+import { buildPictureWorkbook, createOneCellAnchor, setInCellPicture } from '@test/sheetParts';
 import { buildWorkbook, getSheetAt, parseCell, parseRange } from '@test/workbooks';
 
 import { getRangeSize } from '../geometry';

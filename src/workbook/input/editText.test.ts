@@ -16,6 +16,7 @@ describe.each([
   ['h:mm AM/PM', 0.015625, '00:22:30'],
   ['[h]:mm', 1.5, '36:00'],
   ['mm:ss', 0.015625, '22:30'],
+  ['[s].00', 0.0625, '90:00'],
 ])('in the format %s, the value %d', (numberFormat, value, text) => {
   it(`is edited as ${text}`, async () => {
     const sheet = await buildFormattedCell(numberFormat, { value });

@@ -24,7 +24,7 @@ export interface TimeFormat {
 }
 
 /** What a cell's number format accepts as input. `units` are its currency symbols and unit texts. */
-export type InputFormat =
+type InputFormat =
   | { kind: 'text' }
   | { kind: 'percent' }
   | { kind: 'date'; hasTime: boolean }
@@ -32,6 +32,7 @@ export type InputFormat =
   | { kind: 'number'; units: string[] };
 
 const LITERAL_TOKEN_TYPES = [TOKEN_CHAR, TOKEN_CURRENCY, TOKEN_ESCAPED, TOKEN_STRING];
+const UNIT_PATTERN = /[^\s\d()+-]+/g;
 
 /** The text that `token` displays as it is, or a space for any other token. */
 const getLiteralText = ({ type, value }: Token): string => {
@@ -40,21 +41,19 @@ const getLiteralText = ({ type, value }: Token): string => {
   return LITERAL_TOKEN_TYPES.includes(type) ? String(value) : ' ';
 };
 
-const listUnits = (numberFormat: string): string[] =>
-  tokenize(numberFormat)
-    .map(getLiteralText)
-    .join('')
-    .match(/[^\s\d()+-]+/g) ?? [];
+const listUnits = (tokens: Token[]): string[] =>
+  tokens.map(getLiteralText).join('').match(UNIT_PATTERN) ?? [];
 
 export const getInputFormat = (sheet: Sheet, position: CellPosition): InputFormat => {
   const { numberFormat } = getCellStyle(sheet, position);
   const { type } = getFormatInfo(numberFormat);
   if (type === 'text' || type === 'percent') return { kind: type };
+  const tokens = tokenize(numberFormat);
+  const isDuration = tokens.some((token) => token.type === TOKEN_DURATION);
+  // numfmt classifies a lone elapsed field, such as `[h]`, as a date.
+  if (type === 'time' || isDuration) {
+    return { kind: 'time', isDuration, hasHours: getFormatDateInfo(numberFormat).hours };
+  }
   if (type === 'date' || type === 'datetime') return { kind: 'date', hasTime: type === 'datetime' };
-  if (type !== 'time') return { kind: 'number', units: listUnits(numberFormat) };
-  return {
-    kind: 'time',
-    isDuration: tokenize(numberFormat).some((token) => token.type === TOKEN_DURATION),
-    hasHours: getFormatDateInfo(numberFormat).hours,
-  };
+  return { kind: 'number', units: listUnits(tokens) };
 };

@@ -5,8 +5,9 @@ import { normalizeCharacters } from './normalizeInput';
 export const MAX_DIGIT_COUNT = 15;
 
 const INTEGER_PATTERN = /^(0|[1-9]\d*)$/;
-/** Digit groups joined by `_`: in thousands, or in the lakhs and crores of South Asia. */
+/** `_` stands for the locale's group separator. */
 const THOUSANDS_PATTERN = /^[1-9]\d{0,2}(_\d{3})+$/;
+/** The South Asian grouping, as in `1,23,456`. */
 const LAKHS_PATTERN = /^[1-9]\d?(,\d\d)+,\d{3}$/;
 
 const isInteger = (text: string, groupSeparator: string): boolean =>
@@ -14,7 +15,7 @@ const isInteger = (text: string, groupSeparator: string): boolean =>
   (!text.includes('_') && THOUSANDS_PATTERN.test(text.split(groupSeparator).join('_'))) ||
   (groupSeparator === ',' && LAKHS_PATTERN.test(text));
 
-/** Parses a plain number in `locale`, multiplied by 10 to the power of `exponent` without error. */
+/** Parses a plain number in `locale`, times 10 to the power of `exponent`, with no rounding error. */
 const parseNumber = (text: string, locale: InputLocale, exponent = 0): number | null => {
   const isNegative = text.startsWith('-');
   const [integerText = '', fraction, ...extraParts] = text
