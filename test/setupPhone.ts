@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import './setupLayout';
+import './setupTextDecoding';
 
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
