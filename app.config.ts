@@ -75,6 +75,8 @@ const createConfig = (): ExpoConfig => ({
   },
   plugins: [
     'expo-router',
+    // The grid mirrors right-to-left sheets itself, and the app's own text is English.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 112, backgroundColor: colors.background },
