@@ -16,13 +16,13 @@ const BOTTOM_CONTROLS_HEIGHT = 176;
 
 export const ToastHost = (): ReactNode => {
   const toast = useToastStore((state) => state.toast);
-  const bottomSheetHeight = useObstructionStore((state) => state.bottomSheetHeight);
+  const { bottomSheetHeight, cellDetailsHeight } = useObstructionStore();
   const keyboardHeight = useKeyboardHeight();
   const insets = useSafeAreaInsets();
   if (!toast) return null;
 
   const paddingBottom = Math.max(
-    insets.bottom + BOTTOM_CONTROLS_HEIGHT,
+    insets.bottom + BOTTOM_CONTROLS_HEIGHT + cellDetailsHeight,
     bottomSheetHeight,
     keyboardHeight,
   );

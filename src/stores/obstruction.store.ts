@@ -3,11 +3,16 @@ import { create } from 'zustand';
 interface ObstructionStore {
   /** The height in px of the open bottom sheet, from the bottom of the window, or 0. */
   bottomSheetHeight: number;
+  /** The height in px of the list choices and notes that float above the selection bar, or 0. */
+  cellDetailsHeight: number;
   setBottomSheetHeight: (bottomSheetHeight: number) => void;
+  setCellDetailsHeight: (cellDetailsHeight: number) => void;
 }
 
-/** The grid scrolls the selection clear of what this store describes. */
+/** The selection and toasts stay clear of what this store describes. */
 export const useObstructionStore = create<ObstructionStore>()((set) => ({
   bottomSheetHeight: 0,
+  cellDetailsHeight: 0,
   setBottomSheetHeight: (bottomSheetHeight) => set({ bottomSheetHeight }),
+  setCellDetailsHeight: (cellDetailsHeight) => set({ cellDetailsHeight }),
 }));
