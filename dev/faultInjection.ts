@@ -19,6 +19,8 @@ export interface FaultInjectionOptions {
   overwriteFailure?: 'readOnly' | 'partialWrite' | 'hang';
   /** Picked documents, which are under `Downloads/`, are reported as `inaccessible`. */
   isGrantLost?: boolean;
+  /** Picked documents hash as if another app had changed them. */
+  isOriginalChanged?: boolean;
   /** Added to each read and write. */
   fileDelayMs?: number;
   /** What the directory picker returns, or null to cancel it. The default is `Downloads`. */

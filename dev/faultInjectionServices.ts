@@ -8,6 +8,8 @@ import { type FileStore, readExistingFile } from './fileStore';
 
 type GetOptions = () => FaultInjectionOptions;
 
+const isPickedDocument = (uri: string): boolean => uri.startsWith('Downloads/');
+
 /** Applies `isStorageFull` and `fileDelayMs` to `store`. */
 export const addStoreFaults = (store: FileStore, getOptions: GetOptions): FileStore => {
   const waitForDelay = async (): Promise<void> => {
@@ -53,8 +55,12 @@ export const addDocumentFaults = (
     if (name === undefined) return documents.pickDirectory();
     return name === null ? null : { uri: name, displayName: name };
   },
+  computeHash: async (uri) =>
+    getOptions().isOriginalChanged && isPickedDocument(uri)
+      ? 'changed'
+      : documents.computeHash(uri),
   getStatus: async (uri) =>
-    getOptions().isGrantLost && uri.startsWith('Downloads/')
+    getOptions().isGrantLost && isPickedDocument(uri)
       ? { status: 'inaccessible' }
       : documents.getStatus(uri),
   writeFromStorage: async (uri, path, options) => {

@@ -10,12 +10,13 @@ export const openSaveDialog = async (page: Page): Promise<void> => {
   await page.getByRole('radio', { name: 'Save as new' }).waitFor();
 };
 
-/** Taps Share in the Saved dialog, which the dev entry point turns into a download. */
+/** Taps Share, which the dev entry point turns into a download. */
 export const downloadSharedFile = async (
   page: Page,
+  shareControl = getDialogButton(page, 'Share'),
 ): Promise<{ fileName: string; bytes: Buffer }> => {
   const downloadPromise = page.waitForEvent('download');
-  await getDialogButton(page, 'Share').tap();
+  await shareControl.tap();
   const download = await downloadPromise;
   return { fileName: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 };
@@ -32,4 +33,10 @@ export const saveAndDownload = async (page: Page, fileName?: string): Promise<Bu
   await getDialogButton(page, 'Done').tap();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   return bytes;
+};
+
+export const startOverwrite = async (page: Page): Promise<void> => {
+  await openSaveDialog(page);
+  await page.getByRole('radio', { name: 'Overwrite original' }).tap();
+  await getDialogButton(page, 'Save').tap();
 };

@@ -76,6 +76,7 @@ export const fakeFileSystem = {
   setReadOnly: (userPath: string): void => void disk.readOnlyPaths.add(toAbsolutePath(userPath)),
   /** Writes under `userPath` then succeed, but store only half of their bytes. */
   setLossy: (userPath: string): void => void disk.lossyPaths.add(toAbsolutePath(userPath)),
+  clearLossy: (): void => disk.lossyPaths.clear(),
   setFreeBytes: (freeBytes: number): void => {
     disk.capacityBytes = getUsedBytes() + freeBytes;
   },
