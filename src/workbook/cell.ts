@@ -12,6 +12,7 @@ export interface TextRun {
   text: string;
   /** Null when the run uses the cell's font. */
   font: Font | null;
+  verticalAlignment?: 'superscript' | 'subscript';
 }
 
 export interface Formula {

@@ -3,7 +3,13 @@ import type { TextRun } from '@/workbook/cell';
 import { parseFont } from './styles/fonts';
 import type { StyleSheet } from './styles/styleSheet';
 import { decodeXstring } from './xml/escape';
-import { findChild, findChildren, getText, type OptionalElement } from './xml/query';
+import {
+  findChild,
+  findChildren,
+  getEnumAttribute,
+  getText,
+  type OptionalElement,
+} from './xml/query';
 
 export interface RichText {
   value: string;
@@ -13,9 +19,14 @@ export interface RichText {
 
 const parseRun = (run: OptionalElement, { palette, defaultFont }: StyleSheet): TextRun => {
   const properties = findChild(run, 'rPr');
+  const verticalAlignment = getEnumAttribute(findChild(properties, 'vertAlign'), 'val', [
+    'superscript',
+    'subscript',
+  ]);
   return {
     text: decodeXstring(findChildren(run, 't').map(getText).join('')),
     font: properties ? parseFont(properties, palette, defaultFont) : null,
+    ...(verticalAlignment && { verticalAlignment }),
   };
 };
 

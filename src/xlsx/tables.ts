@@ -1,3 +1,4 @@
+import { UnsupportedFileError } from '@/workbook/fileErrors';
 import type { Table } from '@/workbook/source';
 
 import { getRefAttribute } from './ranges';
@@ -7,7 +8,6 @@ import { resolveTableStyle } from './styles/tableStyles';
 import { findChild, findChildren, getNumberAttribute, getXstringAttribute } from './xml/query';
 import type { XmlElement } from './xml/tree';
 import type { ZipPackage } from './zip/zipPackage';
-import { UnsupportedFileError } from '@/workbook/fileErrors';
 
 export interface XlsxTable extends Table {
   partPath: string;

@@ -32,15 +32,22 @@ export const parseRectangle = (offset: OptionalElement, extent: OptionalElement)
   ...parseSize(extent),
 });
 
+/** A marker may lie on the far edge of the last row or column, but not beyond it. */
+export const clampMarker = (marker: AnchorMarker): AnchorMarker => ({
+  ...marker,
+  row: clamp(Math.trunc(marker.row), 0, MAX_ROW_COUNT),
+  column: clamp(Math.trunc(marker.column), 0, MAX_COLUMN_COUNT),
+});
+
 const parseMarker = (marker: OptionalElement): AnchorMarker => {
   const getValue = (localName: string): number =>
     parseNumber(getText(findChild(marker, localName))) ?? 0;
-  return {
-    row: clamp(Math.trunc(getValue('row')), 0, MAX_ROW_COUNT),
-    column: clamp(Math.trunc(getValue('col')), 0, MAX_COLUMN_COUNT),
+  return clampMarker({
+    row: getValue('row'),
+    column: getValue('col'),
     rowOffset: getValue('rowOff') / EMUS_PER_PIXEL,
     columnOffset: getValue('colOff') / EMUS_PER_PIXEL,
-  };
+  });
 };
 
 export const parseAnchor = (element: XmlElement): Anchor => {

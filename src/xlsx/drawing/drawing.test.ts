@@ -190,6 +190,13 @@ describe('outlines', () => {
     });
   });
 
+  it('does not outline a shape without fill, line or text', async () => {
+    const { shapes } = await readObject(
+      '<sp><spPr><a:noFill/><a:ln><a:noFill/></a:ln></spPr></sp>',
+    );
+    expect(shapes).toEqual([]);
+  });
+
   it('outlines a chart', async () => {
     const { shapes } = await readObject(`<graphicFrame>
       <nvGraphicFramePr><cNvPr id="2" name="Hours"/></nvGraphicFramePr>

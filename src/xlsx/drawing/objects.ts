@@ -39,10 +39,25 @@ export const isGroup = (element: XmlElement): boolean => getLocalName(element) =
 const findProperties = (object: XmlElement): OptionalElement =>
   findChild(getChildElements(object)[0], 'cNvPr');
 
-/** The objects directly inside an anchor or a group, without the hidden ones. */
+const getParagraphText = (paragraph: XmlElement): string =>
+  getChildElements(paragraph)
+    .map((run) => (getLocalName(run) === 'br' ? '\n' : getText(findChild(run, 't'))))
+    .join('');
+
+const getShapeText = (shape: XmlElement): string =>
+  findChildren(findChild(shape, 'txBody'), 'p').map(getParagraphText).join('\n').trim();
+
+/** True for a shape without fill, line or text. Forms collect these when cells are copied. */
+const isBlankShape = (object: XmlElement): boolean =>
+  getLocalName(object) === 'sp' &&
+  findChild(object, 'spPr', 'noFill') !== undefined &&
+  findChild(object, 'spPr', 'ln', 'noFill') !== undefined &&
+  getShapeText(object) === '';
+
+/** The objects directly inside an anchor or a group, without those that Excel does not show. */
 export const listVisibleObjects = (parent: XmlElement): XmlElement[] =>
   selectSupportedElements(getChildElements(parent), OBJECT_NAMES).filter(
-    (object) => !getBooleanAttribute(findProperties(object), 'hidden'),
+    (object) => !getBooleanAttribute(findProperties(object), 'hidden') && !isBlankShape(object),
   );
 
 export const flattenObject = (element: XmlElement): LeafObject[] => {
@@ -101,11 +116,6 @@ export const parsePicture = (
   };
 };
 
-const getParagraphText = (paragraph: XmlElement): string =>
-  getChildElements(paragraph)
-    .map((run) => (getLocalName(run) === 'br' ? '\n' : getText(findChild(run, 't'))))
-    .join('');
-
 const getShapeKind = (element: XmlElement): Shape['kind'] => {
   if (getLocalName(element) === 'pic') return 'unsupportedPicture';
   return findChild(element, 'graphic', 'graphicData', 'chart') ? 'chart' : 'shape';
@@ -115,5 +125,5 @@ export const parseShape = (element: XmlElement, placement: Placement): Shape => 
   ...placement,
   kind: getShapeKind(element),
   name: getAttribute(findProperties(element), 'name') ?? '',
-  text: findChildren(findChild(element, 'txBody'), 'p').map(getParagraphText).join('\n').trim(),
+  text: getShapeText(element),
 });

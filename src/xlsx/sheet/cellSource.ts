@@ -7,6 +7,7 @@ import type { Range } from '@/workbook/range';
 import type { CellSource } from '@/workbook/source';
 
 import { readComments } from '../comments';
+import { readControls } from '../drawing/controls';
 import { type Drawing, readDrawing } from '../drawing/drawing';
 import { getRefAttribute } from '../ranges';
 import { readRelatedParts, type Relationship } from '../relationships';
@@ -83,6 +84,8 @@ export const readCellSource = async (
   await checkSharedStrings(rows, parts.sharedStrings);
   const rangeFormulas = await scanRangeFormulas(rows, signal);
   const drawing = await readDrawing(parts.zipPackage, relationships, parseSection(part, 'drawing'));
+  const legacyDrawing = parseSection(part, 'legacyDrawing');
+  const controls = await readControls(parts.zipPackage, relationships, legacyDrawing);
   return {
     ...(await readSheetSections(part)),
     ...createCellReaders({ part, rows, rangeFormulas }, parts),
@@ -95,7 +98,7 @@ export const readCellSource = async (
     rowProperties: rows.properties,
     storedRows: rows.storedRows,
     pictures: drawing?.pictures ?? [],
-    shapes: drawing?.shapes ?? [],
+    shapes: [...controls, ...(drawing?.shapes ?? [])],
     comments: await readComments(parts, relationships),
     arrayRanges: rangeFormulas.filter(({ type }) => type !== 'shared').map(({ range }) => range),
     pivotRanges: await readPivotRanges(parts.zipPackage, relationships),

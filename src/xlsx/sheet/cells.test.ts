@@ -49,6 +49,13 @@ describe('shared strings', () => {
     expect((await readSharedString('<t>a_x000D_\nb</t>'))?.value).toBe('a\r\nb');
   });
 
+  it('reads a superscript run', async () => {
+    const content = await readSharedString(
+      '<r><rPr><vertAlign val="superscript"/></rPr><t>3</t></r>',
+    );
+    expect(content?.runs).toMatchObject([{ verticalAlignment: 'superscript' }]);
+  });
+
   it('reads the font of each run', async () => {
     const content = await readSharedString(
       '<r><t>Not </t></r><r><rPr><b/><sz val="14"/><color rgb="FFFF0000"/><rFont val="Arial"/></rPr><t>safe</t></r>',

@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy';
+import memoize from 'lodash/memoize';
 
-import { shiftFormula } from '@/workbook/formulas/shiftFormula';
+import { createFormulaShifter } from '@/workbook/formulas/shiftFormula';
 import { type CellPosition, containsCell, type Range } from '@/workbook/range';
 import { parseColumnName } from '@/workbook/reference';
 import type { SourceFormula } from '@/workbook/source';
@@ -75,14 +76,13 @@ export const trimFormula = (text: string): string => text.trim().replace(/^=/, '
 export const createFormulaResolver = (rangeFormulas: readonly RangeFormula[]): FormulaResolver => {
   const sharedFormulas = rangeFormulas.filter(({ type, text }) => type === 'shared' && text.trim());
   const formulasByIndex = groupBy(sharedFormulas, 'sharedIndex');
+  const getShifter = memoize(({ text }: RangeFormula) => createFormulaShifter(trimFormula(text)));
   return (formula) => {
     const text = trimFormula(formula.text);
     if (text || formula.sharedIndex === undefined) return text;
     const candidates = formulasByIndex[formula.sharedIndex] ?? [];
     const first = candidates.find(({ range }) => containsCell(range, formula)) ?? candidates[0];
-    if (!first) return '';
-    const { row, column } = formula;
-    return shiftFormula(trimFormula(first.text), row - first.row, column - first.column);
+    return first ? getShifter(first)(formula.row - first.row, formula.column - first.column) : '';
   };
 };
 

@@ -11,7 +11,7 @@ import {
 import { getPartKey, normalizePartPath } from '../partPaths';
 import { parseXmlDocument, type XmlElement } from '../xml/tree';
 import { computeChecksum } from './checksum';
-import { consumeStream, readFirstChunk, loadEntries, type ZipEntry } from './entries';
+import { consumeStream, loadEntries, readFirstChunk, type ZipEntry } from './entries';
 
 const checkPartSize = (path: string, sizeBytes: number): void => {
   if (sizeBytes <= MAX_PART_BYTES) return;
