@@ -1,5 +1,7 @@
 const PIXELS_PER_POINT = 96 / 72;
 
+export const MAX_ROW_HEIGHT_POINTS = 409;
+
 export const convertPointsToPixels = (points: number): number => points * PIXELS_PER_POINT;
 
 export const convertPixelsToPoints = (pixels: number): number => (pixels * 72) / 96;

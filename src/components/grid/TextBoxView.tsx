@@ -56,12 +56,16 @@ const getBoxStyle = (box: TextBox, projection: Projection, isRightToLeft: boolea
   };
 };
 
+const isLowerThanFont = ({ spans, bounds }: TextBox): boolean =>
+  spans.some(({ font }) => convertPointsToPixels(font.size) > bounds.height);
+
 /** Draws sheet text as one native view. The sheet's zoom sizes it, not the system's font scale. */
 export const TextBoxView = ({ box, projection, ...textProps }: TextBoxViewProps): ReactNode => {
   const { isRightToLeft } = useGridContext();
   const onlySpan = box.spans.length === 1 ? box.spans[0] : undefined;
   const style = [
     styles[box.alignment],
+    isLowerThanFont(box) && styles.clipped,
     {
       ...getBoxStyle(box, projection, isRightToLeft),
       ...(onlySpan && getFontStyle(onlySpan.font, projection.zoom)),
@@ -86,4 +90,5 @@ const styles = StyleSheet.create({
   left: { ...BASE_STYLE, textAlign: 'left' },
   center: { ...BASE_STYLE, textAlign: 'center' },
   right: { ...BASE_STYLE, textAlign: 'right' },
+  clipped: { overflow: 'hidden' },
 });

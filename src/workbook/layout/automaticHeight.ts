@@ -1,6 +1,6 @@
 import type { Cell } from '../cell';
 import { resolveStyle } from '../style';
-import { convertPointsToPixels } from '../units';
+import { convertPointsToPixels, MAX_ROW_HEIGHT_POINTS } from '../units';
 import type { Sheet } from '../workbook';
 import { getCellSpans } from './cellSpans';
 import { getLineHeight } from './fontMetrics';
@@ -16,7 +16,7 @@ import {
 
 /** With this, a line of Calibri 11 takes Excel's 20 px. */
 const LINE_SPACING = 2;
-const MAX_HEIGHT = convertPointsToPixels(409);
+const MAX_HEIGHT = convertPointsToPixels(MAX_ROW_HEIGHT_POINTS);
 
 const measureTextHeight = (sheet: Sheet, { content, format }: Cell, width: number): number => {
   const style = resolveStyle(sheet.source.styles, format);

@@ -4,8 +4,11 @@ import type { HexColor, ResolvedStyle } from '../style';
 import { getCellSource, type Sheet } from '../workbook';
 import type { TextSpan } from './textLines';
 
-/** The lightest gray with a contrast of 4.5:1 on white. */
-const STALE_TEXT_COLOR: HexColor = '#767676';
+/** For dark text on a light fill, and for light text on a dark one. */
+const DARK_GRAY: HexColor = '#737373';
+const LIGHT_GRAY: HexColor = '#BDBDBD';
+/** The green channel dominates perceived brightness. */
+const LIGHT_COLOR_PATTERN = /^#..[D-F]/;
 
 /** More than a cell of the largest size can show. It bounds the cost of measuring. */
 const MAX_SPAN_LENGTH = 4096;
@@ -16,7 +19,10 @@ const normalizeText = (text: string): string =>
     .replace(/[^\n -\uFFFF]/g, (control) => (control === '\t' ? ' ' : ''));
 
 export const grayOutSpans = (spans: TextSpan[]): TextSpan[] =>
-  spans.map(({ text, font }) => ({ text, font: { ...font, color: STALE_TEXT_COLOR } }));
+  spans.map(({ text, font }) => ({
+    text,
+    font: { ...font, color: LIGHT_COLOR_PATTERN.test(font.color) ? LIGHT_GRAY : DARK_GRAY },
+  }));
 
 /** The text that a cell displays, before it is fitted to the cell. Empty when it displays none. */
 export const getCellSpans = (

@@ -4,8 +4,7 @@ import { countCells, getFirstCell, type Range } from '../range';
 import { getCell } from '../sheetCells';
 import type { HorizontalAlignment, ResolvedStyle, VerticalAlignment } from '../style';
 import { getCellSource } from '../workbook';
-import { getCellSpans, grayOutSpans } from './cellSpans';
-import { getRight } from './rectangle';
+import { getCellSpans } from './cellSpans';
 import { getRangeBounds, type SheetLayout } from './sheetAxes';
 import { getDisplayStyle } from './tableStyle';
 import {
@@ -17,8 +16,8 @@ import {
   measureLines,
 } from './textBlock';
 import { fitText } from './textFit';
-import { clipLine, joinLines, type TextSpan } from './textLines';
-import { getContinuousRange, getOverflowRange } from './textOverflow';
+import { joinLines, type TextSpan } from './textLines';
+import { getContinuousRange } from './textOverflow';
 
 export type TextAlignment = 'left' | 'center' | 'right';
 
@@ -40,8 +39,6 @@ export interface CellText extends TextBox {
 }
 
 const VERTICAL_PADDING = 1;
-/** A phone draws a text view into one bitmap, so its width needs a bound. */
-const MAX_OVERFLOW_WIDTH = 1200;
 const RIGHT_TO_LEFT_PATTERN = /^[^A-Za-z\u00C0-\u058F]*[\u0590-\u08FF]/;
 
 /** The share of the unused width or height that lies before the text. */
@@ -65,11 +62,14 @@ const TEXT_ALIGNMENTS: Record<Exclude<HorizontalAlignment, 'general'>, TextAlign
   right: 'right',
 };
 
+/** True when the first letter of `text` is Hebrew, Arabic or of another right-to-left script. */
+export const isRightToLeftText = (text: string): boolean => RIGHT_TO_LEFT_PATTERN.test(text);
+
 const getTextAlignment = (value: CellValue, style: ResolvedStyle): TextAlignment => {
   if (style.horizontalAlignment !== 'general') return TEXT_ALIGNMENTS[style.horizontalAlignment];
   if (isStacked(style)) return 'center';
   if (value === null) return 'left';
-  if (typeof value === 'string') return RIGHT_TO_LEFT_PATTERN.test(value) ? 'right' : 'left';
+  if (typeof value === 'string') return isRightToLeftText(value) ? 'right' : 'left';
   return typeof value === 'number' ? 'right' : 'center';
 };
 
@@ -94,47 +94,8 @@ const alignBox = (
   };
 };
 
-/** Cuts the characters of a single line that lie outside the offsets `left` to `right`. */
-const clipText = (
-  text: CellText,
-  { left, right }: { left: number; right: number },
-  isSheetRightToLeft: boolean,
-): CellText => {
-  const { bounds } = text;
-  const leftCut = Math.max(left - bounds.x, 0);
-  const rightCut = Math.max(getRight(bounds) - right, 0);
-  if (leftCut === 0 && rightCut === 0) return text;
-  const isReversed = isSheetRightToLeft !== RIGHT_TO_LEFT_PATTERN.test(text.fullText);
-  const [startCut, endCut] = isReversed ? [rightCut, leftCut] : [leftCut, rightCut];
-  return {
-    ...text,
-    spans: clipLine(text.spans, startCut, endCut > 0 ? bounds.width - endCut : Infinity),
-    bounds: { ...bounds, x: bounds.x + leftCut, width: bounds.width - leftCut - rightCut },
-  };
-};
-
-/** Lets a line that is wider than its cell run over the empty cells beside it, and cuts the rest. */
-const resolveOverflow = (
-  layout: SheetLayout,
-  text: CellText,
-  area: Range,
-  style: ResolvedStyle,
-): CellText => {
-  const canOverflow = countCells(area) === 1 && style.horizontalAlignment !== 'fill';
-  const range = canOverflow ? getOverflowRange(layout.sheet, getFirstCell(area)) : area;
-  const cell = getRangeBounds(layout, area);
-  const freeBounds = getRangeBounds(layout, range);
-  const left = Math.max(freeBounds.x, cell.x - MAX_OVERFLOW_WIDTH);
-  const right = Math.min(getRight(freeBounds), getRight(cell) + MAX_OVERFLOW_WIDTH);
-  return clipText(text, { left, right }, getCellSource(layout.sheet).view.isRightToLeft);
-};
-
-/** Lays out the text of `area`, a cell or a merged area. Returns null when it shows none. */
-export const layOutCellText = (
-  layout: SheetLayout,
-  area: Range,
-  isStale: boolean,
-): CellText | null => {
+/** Lays out the text of a cell or merged area, if it has any. A single line may be wider than `area`. */
+export const layOutCellText = (layout: SheetLayout, area: Range): CellText | null => {
   const { sheet } = layout;
   const position = getFirstCell(area);
   const { content } = getCell(sheet, position);
@@ -145,11 +106,11 @@ export const layOutCellText = (
   if (spans.length === 0 || cell.width === 0 || cell.height === 0) return null;
 
   const fitOptions = { value: content.value, style, styles: sheet.source.styles, size: cell };
-  const lines = fitText(isStale ? grayOutSpans(spans) : spans, fitOptions);
+  const lines = fitText(spans, fitOptions);
   const alignment = getTextAlignment(content.value, style);
   const fraction = ALIGNMENT_FRACTIONS[alignment];
   const fractionX = getCellSource(sheet).view.isRightToLeft ? 1 - fraction : fraction;
-  const text = {
+  return {
     fullText: spans.map((span) => span.text).join(''),
     spans: joinLines(lines),
     bounds: alignBox(measureLines(lines), cell, style, fractionX),
@@ -157,7 +118,4 @@ export const layOutCellText = (
     alignment,
     rotation: getRotation(style),
   };
-  const isOutsideCell = text.bounds.x < cell.x || getRight(text.bounds) > getRight(cell);
-  const isHorizontalLine = text.lineCount === 1 && text.rotation === 0;
-  return isOutsideCell && isHorizontalLine ? resolveOverflow(layout, text, area, style) : text;
 };

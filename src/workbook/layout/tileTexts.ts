@@ -1,7 +1,9 @@
 import type { Rectangle } from '../drawing';
 import { type CellPosition, getFirstCell, type Range } from '../range';
 import { formatCellReference } from '../reference';
-import { type CellText, layOutCellText } from './cellText';
+import { grayOutSpans } from './cellSpans';
+import type { CellText } from './cellText';
+import { layOutVisibleText } from './visibleText';
 import { intersectRectangles } from './rectangle';
 import { getRangeBounds, type SheetLayout } from './sheetAxes';
 import { getTileKeyAtPoint, type TileAddress } from './tileGrid';
@@ -28,16 +30,17 @@ const positionText = (
   address: TileAddress,
   area: Range,
 ): PositionedText | null => {
-  const position = getFirstCell(area);
-  const isStale = staleCells?.get(position.row)?.has(position.column) ?? false;
-  const text = layOutCellText(layout, area, isStale);
+  const text = layOutVisibleText(layout, area);
   if (!text) return null;
   const extent = text.rotation === 0 ? text.bounds : getRangeBounds(layout, area);
   const visibleExtent = intersectRectangles(extent, paneBounds);
   if (!visibleExtent) return null;
   const ownerKey = getTileKeyAtPoint(visibleExtent, address.zoom);
   if (ownerKey !== address.key && !intersectRectangles(visibleExtent, address.bounds)) return null;
-  return { ...text, position, reference: formatCellReference(position), ownerKey };
+  const position = getFirstCell(area);
+  const isStale = staleCells?.get(position.row)?.has(position.column);
+  const spans = isStale ? grayOutSpans(text.spans) : text.spans;
+  return { ...text, spans, position, reference: formatCellReference(position), ownerKey };
 };
 
 /** The texts of `areas` that overlap the tile at `address`. */

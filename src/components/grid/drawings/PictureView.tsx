@@ -17,6 +17,9 @@ const MAX_LAYOUT_SIDE = 240;
 const LARGE_PICTURE_SIDE = 480;
 const LARGE_THUMBNAIL_SIDE = 1024;
 
+/** The enclosing view has the accessible name. Downscaling would blur the image once it is zoomed. */
+const IMAGE_PROPS = { alt: '', allowDownscaling: false, draggable: false };
+
 interface FloatingImageProps {
   uri: string;
   picture: Picture;
@@ -48,9 +51,6 @@ const FloatingImage = ({ uri, picture, size }: FloatingImageProps): ReactNode =>
     </View>
   );
 };
-
-/** The enclosing view has the accessible name. Downscaling would blur the image once it is zoomed. */
-const IMAGE_PROPS = { alt: '', allowDownscaling: false, draggable: false };
 
 interface PictureViewProps extends Rectangle, CellPosition {
   media: MediaReference;

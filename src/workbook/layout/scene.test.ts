@@ -1,0 +1,136 @@
+import { applyEntry, parseRanges } from '@test/commands';
+import {
+  buildCellSheet,
+  buildFrozenPaneXml,
+  createScene,
+  createSceneInput,
+  defineDenseSheet,
+} from '@test/gridSheets';
+import { buildSheet } from '@test/workbooks';
+
+import { resizeCells } from '../commands/resizeCells';
+import { getOffset } from './axis';
+import { getTileFrame } from './layers';
+import { type Scene, type SceneInput, updateScene } from './scene';
+import { updateSheetLayout } from './sheetAxes';
+import type { TileContent } from './tile';
+
+const listTiles = ({ panes }: Scene): TileContent[] =>
+  panes.flatMap(({ tiles }) => [...tiles.values()].map(({ content }) => content));
+
+const listDrawnReferences = (scene: Scene): string[] =>
+  [
+    ...listTiles(scene).flatMap(({ texts }) => texts),
+    ...scene.panes.flatMap(({ detachedTexts }) => detachedTexts),
+  ].map(({ reference }) => reference);
+
+const listTileZooms = (scene: Scene): number[] => [
+  ...new Set(listTiles(scene).map(({ zoom }) => zoom)),
+];
+
+const advanceScene = (scene: Scene, changes: Partial<SceneInput>): Scene =>
+  updateScene(scene, { ...createSceneInput(scene.layout.sheet), layout: scene.layout, ...changes })
+    .scene;
+
+const createDenseScene = async (): Promise<Scene> =>
+  createScene(await buildSheet(defineDenseSheet(100, 12)));
+
+describe('tiles', () => {
+  it('keeps every pane when scrolling within the mounted tiles', async () => {
+    const scene = await createDenseScene();
+    expect(advanceScene(scene, { viewport: { x: 20, y: 60, zoom: 1 } }).panes).toBe(scene.panes);
+  });
+
+  it('unmounts the tiles that are far from the viewport', async () => {
+    const scene = advanceScene(await createDenseScene(), { viewport: { x: 0, y: 1000, zoom: 1 } });
+    expect(listDrawnReferences(scene)).not.toContain('A1');
+  });
+
+  it('builds one visible tile, and defers the rest, on the smallest budget', async () => {
+    const input = createSceneInput(await buildSheet({}), { y: 1200 });
+    const { scene, isComplete } = updateScene(undefined, { ...input, maxNewViewCount: 1 });
+    expect({ tops: listTiles(scene).map(({ bounds }) => bounds.y), isComplete }).toEqual({
+      tops: [1200],
+      isComplete: false,
+    });
+  });
+
+  it('draws text that crosses several tiles once', async () => {
+    const sheet = await buildSheet({ cells: { C6: 'Harbour yard inspection' } });
+    expect(listDrawnReferences(createScene(sheet))).toEqual(['C6']);
+  });
+
+  it('draws text that overflows from a tile that is not mounted', async () => {
+    const sheet = await buildSheet({ cells: { A1: '0'.repeat(150) } });
+    expect(listDrawnReferences(createScene(sheet, { x: 800 }))).toEqual(['A1']);
+  });
+
+  it('positions the tiles of the last rows near their origin', async () => {
+    const scene = createScene(await buildSheet({}), { y: 20_970_000 });
+    const offsets = listTiles(scene).map((tile) => Math.abs(getTileFrame(tile).y));
+    expect(Math.max(...offsets)).toBe(1760);
+  });
+
+  it('keeps a tile smaller than the viewport at the highest zoom', async () => {
+    const [frame] = listTiles(createScene(await buildSheet({}), { zoom: 3 })).map(getTileFrame);
+    expect(frame).toEqual({ x: 0, y: 0, width: 192, height: 120 });
+  });
+});
+
+describe('zoom', () => {
+  const viewport = { x: 0, y: 0, zoom: 1.2 };
+
+  it('keeps the tiles during a small pinch', async () => {
+    expect(
+      listTileZooms(advanceScene(await createDenseScene(), { viewport, isPinching: true })),
+    ).toEqual([1]);
+  });
+
+  it('lays the tiles out again when the pinch ends', async () => {
+    expect(listTileZooms(advanceScene(await createDenseScene(), { viewport }))).toEqual([1.2]);
+  });
+
+  it('keeps the old tiles under the new ones until those are complete', async () => {
+    expect(
+      listTileZooms(advanceScene(await createDenseScene(), { viewport, maxNewViewCount: 1 })),
+    ).toEqual([1, 1.2]);
+  });
+});
+
+describe('frozen panes', () => {
+  it('draws a frozen cell in its own pane only', async () => {
+    const sheet = await buildSheet({
+      ...defineDenseSheet(2, 2),
+      beforeDataXml: buildFrozenPaneXml(1, 1),
+    });
+    expect(listDrawnReferences(createScene(sheet))).toEqual(['B2', 'A2', 'B1', 'A1']);
+  });
+
+  it.each([
+    [1, 2],
+    [1.1, 1],
+  ])(
+    'with 300 of 600 px frozen, has at zoom %f a pane count of %i',
+    async (zoom, expectedCount) => {
+      const sheet = await buildSheet({ beforeDataXml: buildFrozenPaneXml(15, 0) });
+      expect(createScene(sheet, { zoom }).panes).toHaveLength(expectedCount);
+    },
+  );
+});
+
+describe('row heights', () => {
+  it('does not move the visible rows when a taller row above them is measured', async () => {
+    const sheet = await buildCellSheet({ A45: { value: 'Title', font: { size: 20 } } });
+    const { rows } = createScene(sheet, { y: 1000 }).layout;
+    expect([getOffset(rows, 44), getOffset(rows, 50)]).toEqual([865, 1000]);
+  });
+
+  it('follows the resizing of a row that is off screen', async () => {
+    const { layout } = await createDenseScene();
+    const sheet = applyEntry(
+      layout.sheet,
+      resizeCells(layout.sheet, parseRanges('A90'), { height: 120 }),
+    );
+    expect(getOffset(updateSheetLayout(layout, sheet, { x: 0, y: 0 }).rows, 90)).toBe(1900);
+  });
+});
