@@ -11,7 +11,12 @@ import {
 } from '../geometry';
 import type { PatchEntry } from '../patch';
 import type { Range } from '../range';
-import { convertPixelsToColumnWidth, convertPixelsToPoints, convertPointsToPixels } from '../units';
+import {
+  convertPixelsToColumnWidth,
+  convertPixelsToPoints,
+  convertPointsToPixels,
+  MAX_ROW_HEIGHT_POINTS,
+} from '../units';
 import type { Sheet } from '../workbook';
 
 /** The rows or the columns of a sheet. Lengths are in px. */
@@ -29,7 +34,6 @@ export type IndexedLength = readonly [index: number, length: number];
 
 export const MIN_LENGTH = 1;
 
-const MAX_ROW_HEIGHT_POINTS = 409;
 const MAX_COLUMN_CHARACTER_COUNT = 255;
 const COLUMN_PADDING = 5;
 
