@@ -73,3 +73,13 @@ export const dragCells = async (startReference: string, endReference: string): P
   await waitForGrid();
   await dragPoint(getCellCenter(startReference), getCellCenter(endReference));
 };
+
+/** Pinches around the top-left corner of the cells, so that the scroll position stays. */
+export const pinchGrid = async (scale: number): Promise<void> => {
+  const focalPoint = { focalX: 30, focalY: 24 };
+  await fireGridGesture('grid-pinch', [
+    { state: State.ACTIVE, scale: 1, ...focalPoint },
+    { state: State.ACTIVE, scale, ...focalPoint },
+  ]);
+  await waitForGrid();
+};

@@ -5,10 +5,8 @@ import type { GridView } from '@/workbook/layout/hitTest';
 import { type Scene, type SceneInput, updateScene } from '@/workbook/layout/scene';
 import { createSheetLayout } from '@/workbook/layout/sheetAxes';
 import type { Viewport } from '@/workbook/layout/viewport';
-import { formatColumnName } from '@/workbook/reference';
 import type { Sheet } from '@/workbook/workbook';
 
-import type { SheetDefinition } from './buildXlsx';
 import { getSheetAt, loadWorkbook } from './workbooks';
 
 export type StyledCell = Partial<ExcelJS.Style & Pick<ExcelJS.Cell, 'value' | 'note'>>;
@@ -26,24 +24,6 @@ export const buildCellSheet = async (
   }
   return getSheetAt(await loadWorkbook(new Uint8Array(await workbook.xlsx.writeBuffer())));
 };
-
-/** A sheet in which each cell holds its own reference in lower case. */
-export const defineDenseSheet = (rowCount: number, columnCount: number): SheetDefinition => {
-  const cells: Record<string, string> = {};
-  for (let row = 1; row <= rowCount; row += 1) {
-    for (let column = 0; column < columnCount; column += 1) {
-      const reference = `${formatColumnName(column)}${row}`;
-      cells[reference] = reference.toLowerCase();
-    }
-  }
-  return { cells };
-};
-
-export const buildFrozenPaneXml = (rowCount: number, columnCount: number): string =>
-  `<sheetViews><sheetView workbookViewId="0"><pane xSplit="${columnCount}" ySplit="${rowCount}" state="frozen"/></sheetView></sheetViews>`;
-
-export const buildSheetViewXml = (attributes: string): string =>
-  `<sheetViews><sheetView ${attributes} workbookViewId="0"/></sheetViews>`;
 
 /** With headers of 30 and 24 px, this leaves 360 × 600 px for cells. */
 const PHONE_FRAME: GridFrame = { size: { width: 390, height: 624 }, coveredHeight: 0 };

@@ -45,6 +45,10 @@ describe('findDrawingsInBounds', () => {
     expect(await findBounds({ groupBounds })).toEqual({ x: 114, y: 30, width: 50, height: 20 });
   });
 
+  it('gives a straight line a thickness', async () => {
+    expect((await findBounds({ anchor: createOneCellAnchor('B2', 100, 0) }))?.height).toBe(1);
+  });
+
   it('leaves out a drawing outside the area', async () => {
     expect(await findBounds({ anchor: createOneCellAnchor('A50', 100, 40) })).toBeUndefined();
   });
@@ -78,4 +82,8 @@ it.each([
   ['unsupportedPicture', '', 'Picture'],
 ] as const)('labels a %s with the text %p as %p', (kind, text, expectedLabel) => {
   expect(layOutShapeLabel({ ...SHAPE, kind, text }, AREA)?.spans[0]?.text).toBe(expectedLabel);
+});
+
+it('starts the label of a check box at its left edge', () => {
+  expect(layOutShapeLabel({ ...SHAPE, text: '☒ Guard fitted' }, AREA)?.bounds.x).toBe(3);
 });

@@ -1,6 +1,7 @@
 import { memoizeByIdentity } from '@/helpers/memoizeByIdentity';
 
 import type { Anchor, Crop, Picture, Rectangle, Shape, Size } from '../drawing';
+import { getSize } from './axis';
 import { createRectangle, intersectRectangles } from './rectangle';
 import { getMarkerPoint, type SheetAxes } from './sheetAxes';
 
@@ -19,9 +20,15 @@ const getAnchorBounds = (axes: SheetAxes, anchor: Anchor): Rectangle => {
     return { ...anchor.bounds, x: axes.columns.origin + x, y: axes.rows.origin + y };
   }
   const topLeft = getMarkerPoint(axes, anchor.from);
-  return anchor.kind === 'oneCell'
-    ? { ...topLeft, ...anchor.size }
-    : createRectangle(topLeft, getMarkerPoint(axes, anchor.to));
+  const { width, height } =
+    anchor.kind === 'oneCell'
+      ? anchor.size
+      : createRectangle(topLeft, getMarkerPoint(axes, anchor.to));
+  // A straight line has no area but must show, unlike a drawing that hidden cells have collapsed.
+  const isCellVisible =
+    getSize(axes.rows, anchor.from.row) * getSize(axes.columns, anchor.from.column) > 0;
+  const minLength = isCellVisible ? 1 : 0;
+  return { ...topLeft, width: Math.max(width, minLength), height: Math.max(height, minLength) };
 };
 
 const getDrawingBounds = (axes: SheetAxes, { anchor, groupBounds }: Picture | Shape): Rectangle => {

@@ -1,4 +1,5 @@
-import { buildFrozenPaneXml, createScene } from '@test/gridSheets';
+import { buildFrozenPaneXml } from '@test/gridDefinitions';
+import { createScene } from '@test/gridSheets';
 import { buildPictureWorkbook, createOneCellAnchor } from '@test/sheetParts';
 import { buildSheet, getSheetAt, parseCell, parseRange } from '@test/workbooks';
 

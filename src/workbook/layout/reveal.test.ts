@@ -1,5 +1,6 @@
 import { parseRanges } from '@test/commands';
-import { buildFrozenPaneXml, createScene } from '@test/gridSheets';
+import { buildFrozenPaneXml } from '@test/gridDefinitions';
+import { createScene } from '@test/gridSheets';
 import { buildSheet, parseRange } from '@test/workbooks';
 
 import { getRevealingViewport, getUncoveringViewport } from './reveal';

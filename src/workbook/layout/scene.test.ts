@@ -1,11 +1,6 @@
 import { applyEntry, parseRanges } from '@test/commands';
-import {
-  buildCellSheet,
-  buildFrozenPaneXml,
-  createScene,
-  createSceneInput,
-  defineDenseSheet,
-} from '@test/gridSheets';
+import { buildFrozenPaneXml, defineDenseSheet } from '@test/gridDefinitions';
+import { buildCellSheet, createScene, createSceneInput } from '@test/gridSheets';
 import { buildSheet } from '@test/workbooks';
 
 import { resizeCells } from '../commands/resizeCells';

@@ -1,6 +1,6 @@
 import type { Range } from '../range';
 import type { Sheet } from '../workbook';
-import type { GridFrame } from './gridMetrics';
+import { computeGridMetrics, type GridFrame } from './gridMetrics';
 import type { GridView } from './hitTest';
 import { getRevealingViewport } from './reveal';
 import { type Scene, type SceneInput, updateScene } from './scene';
@@ -63,7 +63,10 @@ export class SceneController {
     const viewHeight = frame.size.height / viewport.zoom;
     const span = { top: y - viewHeight, bottom: y + viewHeight, fixedY: viewport.y };
     this.applyChanges({ layout: measureRows(layout, span) });
-    return getRevealingViewport(this.getView(), range);
+    const view = this.getView();
+    // The row header is wider where the row numbers are longer.
+    const metrics = computeGridMetrics(view.layout, frame, getRevealingViewport(view, range));
+    return getRevealingViewport({ ...view, metrics }, range);
   }
 
   private requestUpdate(): void {

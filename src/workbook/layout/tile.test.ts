@@ -1,4 +1,5 @@
-import { buildCellSheet, buildSheetViewXml } from '@test/gridSheets';
+import { buildSheetViewXml } from '@test/gridDefinitions';
+import { buildCellSheet } from '@test/gridSheets';
 import { buildStyledSheet, setInCellPicture, STYLE_INDEXES } from '@test/sheetParts';
 import { buildSheet } from '@test/workbooks';
 import type ExcelJS from 'exceljs';

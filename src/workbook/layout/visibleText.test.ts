@@ -1,4 +1,5 @@
-import { buildCellSheet, buildSheetViewXml, type StyledCell } from '@test/gridSheets';
+import { buildSheetViewXml } from '@test/gridDefinitions';
+import { buildCellSheet, type StyledCell } from '@test/gridSheets';
 import { buildSheet, parseRange } from '@test/workbooks';
 
 import type { Sheet } from '../workbook';
@@ -146,6 +147,13 @@ describe('content', () => {
       value: { richText: [{ text: '1' }, { text: '2', font: { bold: true } }] },
     });
     expect(text.spans.map(({ font }) => font.bold)).toEqual([false, true]);
+  });
+
+  it('raises a superscript digit', async () => {
+    const text = await layOutCell({
+      value: { richText: [{ text: 'm' }, { text: '2', font: { vertAlign: 'superscript' } }] },
+    });
+    expect(getDrawnText(text)).toBe('m²');
   });
 
   it('takes the color of the number format', async () => {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Rectangle, Shape } from '@/workbook/drawing';
 import { findDrawingsInBounds } from '@/workbook/layout/drawingBounds';
 import { type Projection, projectRectangle } from '@/workbook/layout/rectangle';
-import { getShapeLabel, layOutShapeLabel } from '@/workbook/layout/shapeLabel';
+import { getShapeLabel, isToggleControl, layOutShapeLabel } from '@/workbook/layout/shapeLabel';
 import { getCellSource } from '@/workbook/workbook';
 
 import { getFrameStyle } from '../gridStyles';
@@ -16,19 +16,25 @@ interface ShapeOutlineProps extends Projection {
   bounds: Rectangle;
 }
 
+const getOutlineClassName = (shape: Shape): string => {
+  if (isToggleControl(shape)) return 'absolute';
+  // A shape without text is often a frame or an arrow, which leaves the cells under it visible.
+  return shape.kind === 'shape' && shape.text === ''
+    ? 'absolute rounded border border-neutral-400'
+    : 'absolute rounded border border-neutral-400 bg-neutral-50/90';
+};
+
 const ShapeOutline = memo(function ShapeOutline({
   shape,
   bounds,
   ...projection
 }: ShapeOutlineProps): ReactNode {
   const label = layOutShapeLabel(shape, bounds);
-  // A plain shape is often a frame or an arrow, which leaves the cells under it visible.
-  const isTransparent = shape.kind === 'shape' && shape.text === '';
   return (
     <View
       accessible
       aria-label={getShapeLabel(shape)}
-      className={`absolute rounded border border-neutral-400 ${isTransparent ? 'bg-transparent' : 'bg-neutral-50/90'}`}
+      className={getOutlineClassName(shape)}
       style={getFrameStyle(projectRectangle(bounds, projection))}
     >
       {label && <TextBoxView box={label} projection={{ ...bounds, zoom: projection.zoom }} />}

@@ -1,0 +1,27 @@
+import { buildXlsx } from '@test/buildXlsx';
+import { longPressCell } from '@test/gridGestures';
+import { pressControl, renderWorkbook } from '@test/renderApp';
+import { screen } from 'expo-router/testing-library';
+
+it('acceptance check 2: the third tab shows its cells with their stored column widths', async () => {
+  const beforeDataXml =
+    '<cols><col min="1" max="1" width="5.7109375"/><col min="2" max="2" width="20"/></cols>';
+  const summarySheet = { name: 'Summary', cells: { B1: 'Total' }, beforeDataXml };
+  await renderWorkbook(await buildXlsx({ sheets: [{}, {}, summarySheet] }));
+
+  await pressControl('Summary', 'tab');
+
+  expect(await screen.findByLabelText('B1, Total')).toHaveTextContent('Total');
+  expect(screen.getByTestId('header-A', { hidden: true })).toHaveStyle({ width: 40 });
+  expect(screen.getByTestId('header-B', { hidden: true })).toHaveStyle({ width: 140 });
+});
+
+it('acceptance check 7: long-presses on A1 and C5 select the 15-cell rectangle', async () => {
+  await renderWorkbook(await buildXlsx());
+
+  await longPressCell('A1');
+  await longPressCell('C5');
+
+  expect(screen.getByLabelText('Cell reference')).toHaveDisplayValue('A1:C5');
+  expect(screen.getByRole('button', { name: 'Insert 15 photos' })).toBeOnTheScreen();
+});
