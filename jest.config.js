@@ -20,6 +20,13 @@ const createPhoneProject = (platform) => ({
   ...sharedOptions,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  moduleNameMapper: {
+    ...sharedOptions.moduleNameMapper,
+    // Metro bundles this source. The CommonJS build's worklets capture all of react-native.
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+    // exceljs, the tests' independent reader, needs the Node build of uuid.
+    '^uuid$': require.resolve('uuid', { paths: [require.resolve('exceljs')] }),
+  },
   resolver: 'react-native-worklets/jest/resolver.js',
   testMatch: ['**/*.test.tsx', '**/*.service.test.ts'],
   transform: { '\\.xlsx$': 'jest-expo/src/preset/assetFileTransformer.js' },
