@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useObstructionStore } from '@/stores/obstruction.store';
 import { dismissToast, useToastStore } from '@/stores/toast.store';
+import { useWorkbookStore } from '@/stores/workbook.store';
 import { radii } from '@/theme/tokens';
 
 import { useKeyboardHeight } from './useKeyboardHeight';
@@ -12,17 +13,21 @@ import { useKeyboardHeight } from './useKeyboardHeight';
 const DURATION_MS = 4000;
 const ACTION_DURATION_MS = 7000;
 /** Clears the tallest bottom controls: the workbook's tabs, formatting bar and selection bar. */
-const BOTTOM_CONTROLS_HEIGHT = 176;
+const WORKBOOK_CONTROLS_HEIGHT = 176;
+const HOME_CONTROLS_HEIGHT = 80;
 
 export const ToastHost = (): ReactNode => {
   const toast = useToastStore((state) => state.toast);
   const { bottomSheetHeight, cellDetailsHeight } = useObstructionStore();
+  const controlsHeight = useWorkbookStore(({ session }) =>
+    session ? WORKBOOK_CONTROLS_HEIGHT : HOME_CONTROLS_HEIGHT,
+  );
   const keyboardHeight = useKeyboardHeight();
   const insets = useSafeAreaInsets();
   if (!toast) return null;
 
   const paddingBottom = Math.max(
-    insets.bottom + BOTTOM_CONTROLS_HEIGHT + cellDetailsHeight,
+    insets.bottom + controlsHeight + cellDetailsHeight,
     bottomSheetHeight,
     keyboardHeight,
   );
