@@ -1,6 +1,6 @@
 import { type ImageService, JPEG_QUALITY } from '@/services/images';
 
-import { createJpegUri, drawOnWhiteCanvas } from './canvas';
+import { createJpegUri, drawImageOnCanvas } from './canvas';
 
 const JPEG_FIRST_BYTE = 0xff;
 
@@ -17,7 +17,7 @@ export const addBrowserWhiteBackground = ({ renderImage }: ImageService): ImageS
       return renderImage(sourceUri, options);
     }
     const png = await renderImage(sourceUri, { ...options, format: 'png' });
-    const { canvas } = await drawOnWhiteCanvas(png.temporaryUri);
+    const { canvas } = await drawImageOnCanvas(png.temporaryUri, 'white');
     return { ...png, temporaryUri: await createJpegUri(canvas, JPEG_QUALITY) };
   },
 });

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { CameraService, CameraViewProps } from '@/services/camera';
 
 import { createSceneUri } from './camera/scenes';
-import { createJpegUri, drawOnWhiteCanvas } from './canvas';
+import { createJpegUri, drawImageOnCanvas } from './canvas';
 import { getFaultInjectionOptions } from './faultInjection';
 
 const CAPTURE_QUALITY = 0.9;
@@ -14,7 +14,7 @@ const CAPTURE_QUALITY = 0.9;
 let captureCount = 0;
 
 const captureScene = async (sceneUri: string, zoom: number): Promise<string> => {
-  const context = await drawOnWhiteCanvas(sceneUri);
+  const context = await drawImageOnCanvas(sceneUri, 'white');
   const { width, height } = context.canvas;
   const offset = (1 - zoom) / 2;
   context.drawImage(context.canvas, width * offset, height * offset, width * zoom, height * zoom);

@@ -6,7 +6,11 @@ import type { PhotoQueue } from '@/stores/photoQueueEvents';
 import { useSelectionStore } from '@/stores/selection.store';
 import { useSettingsStore } from '@/stores/settings.store';
 import { replacePictureMedia } from '@/workbook/commands/editPicture';
-import { insertPhotos, type PhotoInsertion } from '@/workbook/commands/insertPhotos';
+import {
+  type InsertOptions,
+  insertPhotos,
+  type PhotoInsertion,
+} from '@/workbook/commands/insertPhotos';
 import { getTargetLabel } from '@/workbook/forms/targetLabel';
 import { findPicturesInArea } from '@/workbook/pictures';
 import type { Sheet } from '@/workbook/workbook';
@@ -21,8 +25,6 @@ import {
   listEmptyRanges,
   listFilledTargets,
 } from './queueTargets';
-
-type InsertOptions = Parameters<typeof insertPhotos>[3];
 
 const confirmReplacement = async (queue: PhotoQueue): Promise<boolean> => {
   const sheet = getQueueSheet(queue);

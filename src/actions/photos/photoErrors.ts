@@ -1,4 +1,4 @@
-import { showDialog, useDialogStore } from '@/stores/dialog.store';
+import { showAlert, useDialogStore } from '@/stores/dialog.store';
 import type { ProcessingFailure } from '@/stores/photoQueue.store';
 
 const FAILURE_TEXTS: Record<ProcessingFailure, { title: string; advice: string }> = {
@@ -20,11 +20,10 @@ const FAILURE_TEXTS: Record<ProcessingFailure, { title: string; advice: string }
 export const showPhotoFailure = (failure: ProcessingFailure, outcome: string): void => {
   const { title, advice } = FAILURE_TEXTS[failure];
   if (useDialogStore.getState().pendingDialogs.some((dialog) => dialog.title === title)) return;
-  void showDialog({
+  void showAlert({
     title,
     message: `${outcome} ${advice}`,
     icon: 'alert-circle-outline',
     severity: 'error',
-    choices: [{ id: 'close', label: 'OK', variant: 'primary' }],
   });
 };

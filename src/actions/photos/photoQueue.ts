@@ -78,9 +78,14 @@ const deleteQueueFiles = async (services: Services, queue: PhotoQueue): Promise<
 
 /** Ends the queue, and deletes its originals and the renditions that were not inserted. */
 export const closePhotoQueue = async (services: Services): Promise<void> => {
-  const queue = getPhotoQueue();
+  if (!getPhotoQueue()) return;
   const isSessionOpen = createSessionGuard();
-  const isJournaled = await dispatchQueueEvent(services, { type: 'closed' });
+  const event = { type: 'closed' } as const;
+  const isJournaled = await appendJournalRecord(services, { type: 'photoQueue', event });
+  // Read only now, because a rendition can join the queue while the event is being written.
+  const queue = getPhotoQueue();
+  if (!queue || !isSessionOpen()) return;
+  usePhotoQueueStore.getState().applyEvent(event);
   // Until the event is in the journal, a restart resumes the queue and needs its files.
-  if (queue && isJournaled && isSessionOpen()) await deleteQueueFiles(services, queue);
+  if (isJournaled) await deleteQueueFiles(services, queue);
 };

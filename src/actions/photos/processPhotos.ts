@@ -1,17 +1,15 @@
 import type { Rotation } from '@/services/images';
 import type { Services } from '@/services/services';
 import { getPhotoQueue, usePhotoQueueStore } from '@/stores/photoQueue.store';
-import { isProcessed, type QueuedPhoto } from '@/stores/photoQueueEvents';
+import { isProcessed } from '@/stores/photoQueueEvents';
 import { useSettingsStore } from '@/stores/settings.store';
 import { getSession } from '@/stores/workbook.store';
 
 import { getPhotoPath } from '../storagePaths';
+import { showPhotoFailure } from './photoErrors';
 import { classifyProcessingError, createPhotoFile, getQueuePath } from './photoFiles';
 import { dispatchQueueEvent } from './photoQueue';
 import { createSessionGuard } from './sessionGuard';
-
-const findQueuedPhoto = (photoId: string): QueuedPhoto | undefined =>
-  getPhotoQueue()?.photos.find(({ id }) => id === photoId);
 
 /** Every rendition is made from the original, so a rotated photo is compressed only once. */
 const createRendition = async (
@@ -25,10 +23,10 @@ const createRendition = async (
   const options = { maxSide: useSettingsStore.getState().photoMaxSide, rotation };
   const { file, isNewFile } = await createPhotoFile(services, draftId, originalUri, options);
   if (!isSessionOpen()) return;
-  if (findQueuedPhoto(photoId)) {
-    const rendition = { file, rotation };
-    await dispatchQueueEvent(services, { type: 'photoProcessed', photoId, rendition, isNewFile });
-  } else if (isNewFile) {
+  const rendition = { file, rotation };
+  await dispatchQueueEvent(services, { type: 'photoProcessed', photoId, rendition, isNewFile });
+  // A queue that was discarded meanwhile could not delete this file.
+  if (isNewFile && isSessionOpen() && !getPhotoQueue()) {
     await services.storage.deletePath(getPhotoPath(draftId, file.contentHash));
   }
 };
@@ -42,12 +40,15 @@ export const processPhoto = (services: Services, photoId: string): Promise<void>
   const isSessionOpen = createSessionGuard();
   const task = Promise.resolve(processingTask)
     .then(async () => {
-      const photo = findQueuedPhoto(photoId);
+      const photo = getPhotoQueue()?.photos.find(({ id }) => id === photoId);
       if (!isSessionOpen() || !photo || isProcessed(photo)) return;
       await createRendition(services, photoId, photo.rotation);
     })
     .catch((error: unknown) => {
-      if (isSessionOpen()) recordFailure(photoId, classifyProcessingError(error));
+      if (!isSessionOpen()) return;
+      const failure = classifyProcessingError(error);
+      recordFailure(photoId, failure);
+      if (failure === 'storageFull') showPhotoFailure(failure, 'Your photos are safe.');
     });
   setProcessingTask(task);
   return task;

@@ -32,7 +32,7 @@ export const CameraControls = ({
       className={`items-center justify-between gap-5 px-5 ${
         isVertical
           ? 'min-w-36 flex-col-reverse py-5'
-          : 'w-full max-w-[480px] flex-row self-center pb-5 pt-1'
+          : 'w-full max-w-[480px] flex-row self-center pb-5 pt-3'
       }`}
     >
       <View className={slotClassName}>

@@ -6,7 +6,7 @@ import type { CameraHandle } from '@/services/camera';
 import type { PhotoQueue } from '@/stores/photoQueueEvents';
 
 import { TargetStrip } from '../photos/TargetStrip';
-import { useIsLandscape } from '../photos/useIsLandscape';
+import { useIsLandscape } from '../useIsLandscape';
 import { useServices } from '../ServicesContext';
 import { CameraControls } from './CameraControls';
 import { CameraProblemNotice } from './CameraProblemNotice';

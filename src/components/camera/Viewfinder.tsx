@@ -50,6 +50,7 @@ export const Viewfinder = ({
     .onBegin(() => setPinchStartZoom(zoom))
     .onUpdate(({ scale }) => setZoom(clampZoom(pinchStartZoom * scale, capabilities)));
   const tapGesture = Gesture.Tap()
+    .withTestId('viewfinder-tap')
     .runOnJS(true)
     .onStart(({ x, y }) => void focusAtPoint({ x, y }));
 

@@ -1,7 +1,9 @@
-import type { PhotoNoticeProps } from '../photos/PhotoNotice';
+import type { ComponentProps } from 'react';
+
+import type { StateMessage } from '../workbook/StateMessage';
 import type { CameraProblem } from './useCameraSession';
 
-export const CAMERA_PROBLEMS: Record<CameraProblem, PhotoNoticeProps> = {
+export const CAMERA_PROBLEMS: Record<CameraProblem, ComponentProps<typeof StateMessage>> = {
   denied: {
     icon: 'camera-off-outline',
     title: 'Camera access is off',

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatCount } from '@/helpers/formatCount';
 
 import { Button } from '../Button';
-import { useIsLandscape } from '../photos/useIsLandscape';
+import { useIsLandscape } from '../useIsLandscape';
 import { useKeyboardHeight } from '../useKeyboardHeight';
 
 const PADDING = 20;

@@ -10,7 +10,7 @@ import type { PhotoSize } from '@/workbook/drawing';
 import { getRangeSize } from '@/workbook/geometry';
 
 import { createPhotoSizeInput, parsePhotoSize } from '../photos/photoSizeInput';
-import { useIsLandscape } from '../photos/useIsLandscape';
+import { useIsLandscape } from '../useIsLandscape';
 import { useServices } from '../ServicesContext';
 import { EnlargementOffer } from './EnlargementOffer';
 import { InsertPanel } from './InsertPanel';

@@ -9,7 +9,7 @@ import { getRangeSize } from '@/workbook/geometry';
 import type { Sheet } from '@/workbook/workbook';
 
 import { TargetStrip } from '../photos/TargetStrip';
-import { useIsLandscape } from '../photos/useIsLandscape';
+import { useIsLandscape } from '../useIsLandscape';
 import { useServices } from '../ServicesContext';
 import { useKeyboardHeight } from '../useKeyboardHeight';
 import { PreviewHeader } from './PreviewHeader';

@@ -1,12 +1,12 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { ActivityIndicator, Text, View } from 'react-native';
 
 import { type ProcessingFailure, usePhotoQueueStore } from '@/stores/photoQueue.store';
 import { colors } from '@/theme/tokens';
 
-import { PhotoNotice, type PhotoNoticeProps } from '../photos/PhotoNotice';
+import { StateMessage } from '../workbook/StateMessage';
 
-const FAILURE_NOTICES: Record<ProcessingFailure, PhotoNoticeProps> = {
+const FAILURE_NOTICES: Record<ProcessingFailure, ComponentProps<typeof StateMessage>> = {
   unreadable: {
     icon: 'image-broken-variant',
     title: "This photo can't be read",
@@ -30,7 +30,7 @@ interface UnprocessedPhotoProps {
 
 export const UnprocessedPhoto = ({ photoId }: UnprocessedPhotoProps): ReactNode => {
   const failure = usePhotoQueueStore(({ failures }) => failures.get(photoId));
-  if (failure) return <PhotoNotice {...FAILURE_NOTICES[failure]} />;
+  if (failure) return <StateMessage isError {...FAILURE_NOTICES[failure]} />;
   return (
     <View className="flex-1 items-center justify-center gap-3">
       <ActivityIndicator aria-hidden size="large" color={colors.accent} />
