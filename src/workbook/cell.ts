@@ -1,6 +1,6 @@
 import type { CellFormat, Font } from './style';
 
-export interface ErrorValue {
+interface ErrorValue {
   /** For example `#DIV/0!`. */
   error: string;
 }

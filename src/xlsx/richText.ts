@@ -11,7 +11,7 @@ import {
   type OptionalElement,
 } from './xml/query';
 
-export interface RichText {
+interface RichText {
   value: string;
   /** Absent when no run has a font of its own. */
   runs?: TextRun[];

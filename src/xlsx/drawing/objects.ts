@@ -27,7 +27,7 @@ interface LeafObject {
   transform: Transform;
 }
 
-export type Placement = Pick<Picture, 'id' | 'anchor' | 'zIndex' | 'groupBounds'>;
+type Placement = Pick<Picture, 'id' | 'anchor' | 'zIndex' | 'groupBounds'>;
 
 const OBJECT_NAMES = ['pic', 'sp', 'cxnSp', 'graphicFrame', 'grpSp'];
 const UNDECODABLE_EXTENSIONS = 'emf emz wmf wmz tif tiff pict pct eps pdf svg wdp'.split(' ');

@@ -17,7 +17,7 @@ import { findSection, type SectionedPart } from '../xml/sectionedPart';
 import { parseXml } from '../xml/tree';
 import { findLastColumn, REFERENCE_PATTERN } from './rowMarkup';
 
-export interface RowSpan extends XmlSpan {
+interface RowSpan extends XmlSpan {
   row: number;
   /** Null for a row with no height, style or hidden flag. */
   properties: RowProperties | null;

@@ -19,16 +19,13 @@ export const findSection = ({ root }: SectionedPart, localName: string): XmlCont
 export const parseSpan = (xml: string, { start, end }: XmlSpan): XmlElement =>
   parseXml(xml.slice(start, end));
 
-/** Returns a new tree for each section named `localName`. */
-export const parseSections = ({ xml, root }: SectionedPart, localName: string): XmlElement[] =>
-  root.children
-    .filter((section) => getLocalName(section) === localName)
-    .map((section) => parseSpan(xml, section));
+/** Returns a new tree for the first section named `localName`. */
+export const parseSection = (part: SectionedPart, localName: string): XmlElement | undefined => {
+  const section = findSection(part, localName);
+  return section && parseSpan(part.xml, section);
+};
 
-export const parseSection = (part: SectionedPart, localName: string): XmlElement | undefined =>
-  parseSections(part, localName)[0];
-
-/** As `parseSections`, for sections that can be long: it yields to the UI while it parses. */
+/** Parses every section that has one of `localNames`, yielding to the UI inside long ones. */
 export const readSections = async (
   { xml, root }: SectionedPart,
   localNames: readonly string[],

@@ -25,12 +25,15 @@ const inflateEntry = async (
   checkPartSize(zipObject.name, uncompressedSize);
   const bytes = new Uint8Array(uncompressedSize);
   let inflatedSize = 0;
-  const appendChunk = (chunk: Uint8Array): void => {
-    // The declared size may be false. Bytes beyond it are counted but not kept.
-    if (inflatedSize + chunk.length <= bytes.length) bytes.set(chunk, inflatedSize);
+  const appendChunk = (chunk: Uint8Array, { percent }: { percent: number }): void => {
     inflatedSize += chunk.length;
-    checkPartSize(zipObject.name, inflatedSize);
-    onProgress?.(Math.min(1, inflatedSize / uncompressedSize));
+    onProgress?.(percent / 100);
+    if (inflatedSize <= uncompressedSize) {
+      bytes.set(chunk, inflatedSize - chunk.length);
+    } else {
+      // The declared size is false, so jszip fails at the end. Extrapolating stops a zip bomb early.
+      checkPartSize(zipObject.name, (inflatedSize * 100) / percent);
+    }
   };
   await consumeStream(zipObject.internalStream('uint8array'), appendChunk, signal);
   if ((await computeChecksum(bytes, signal)) !== checksum) {
