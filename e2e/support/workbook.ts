@@ -1,11 +1,15 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { openFile } from './home';
 import { longPressLocator } from './touch';
 
 type Role = Parameters<Page['getByRole']>[0];
 
 export const getControl = (page: Page, name: string, role: Role = 'button'): Locator =>
   page.getByRole(role, { name, exact: true });
+
+export const openBytes = (page: Page, bytes: Uint8Array): Promise<void> =>
+  openFile(page, { name: 'Site survey.xlsx', buffer: Buffer.from(bytes) });
 
 /** Selects `reference`, such as `B2` or `B2:B4`, through the reference box. */
 export const selectCells = async (page: Page, reference: string): Promise<void> => {

@@ -1,5 +1,5 @@
 import { formatCount } from '@/helpers/formatCount';
-import { showDialog } from '@/stores/dialog.store';
+import { showAlert } from '@/stores/dialog.store';
 import { CommandError, type CommandErrorCode } from '@/workbook/commands/CommandError';
 import {
   BYTES_PER_MEGABYTE,
@@ -48,12 +48,11 @@ export const catchCommandError = <Result>(runOperation: () => Result): Result | 
     return runOperation();
   } catch (error) {
     if (!(error instanceof CommandError)) throw error;
-    void showDialog({
+    void showAlert({
       title: 'Nothing was changed',
       message: getCommandErrorMessage(error),
       icon: 'alert-circle-outline',
       severity: 'warning',
-      choices: [{ id: 'close', label: 'OK', variant: 'primary' }],
     });
     return null;
   }

@@ -1,4 +1,4 @@
-import { requestConfirmation, showDialog } from '@/stores/dialog.store';
+import { requestConfirmation, showAlert } from '@/stores/dialog.store';
 import { useEditorStore } from '@/stores/editor.store';
 import { getActiveSheet, getSession } from '@/stores/workbook.store';
 import {
@@ -43,10 +43,9 @@ const requestOverride = async ({ kind, hasPassword }: ProtectionViolation): Prom
     const message = `${restriction} It has no password, so you can go ahead. The saved file stays protected.`;
     return requestConfirmation({ ...heading, message, confirmLabel: 'Edit anyway' });
   }
-  await showDialog({
+  await showAlert({
     ...heading,
     message: `${restriction} It has a password, so ask them for an unprotected copy.`,
-    choices: [{ id: 'close', label: 'OK', variant: 'primary' }],
   });
   return false;
 };

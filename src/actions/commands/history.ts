@@ -22,7 +22,10 @@ const commitAndReveal = (
 export const undoCommand = async (services: Services): Promise<void> => {
   const { history } = getSession();
   const entry = history.undoSteps.at(-1)?.entry;
-  if (entry) await commitAndReveal(services, entry, entry.before, recordUndo(history));
+  if (!entry) return;
+  // Undoing Copy sheet removes `entry.sheetId`, so it returns to the sheet that was copied.
+  const sheetId = entry.after.sheets[0]?.creation?.overlaySheetId ?? entry.sheetId;
+  await commitAndReveal(services, { ...entry, sheetId }, entry.before, recordUndo(history));
 };
 
 export const redoCommand = async (services: Services): Promise<void> => {

@@ -10,7 +10,7 @@ import { formatRangeReference } from '@/workbook/reference';
 import { catchCommandError } from '../commands/commandErrors';
 import { showUndoToast } from '../commands/history';
 import { runSelectionCommand } from '../commands/runSelectionCommand';
-import { confirmFormulaReplacement } from './confirmLoss';
+import { confirmPasteLoss } from './confirmLoss';
 
 export const copySelection = (): void => {
   const sheet = getActiveSheet();
@@ -27,7 +27,7 @@ export const pasteIntoSelection = async (services: Services): Promise<void> => {
   const outcome = await runSelectionCommand(
     services,
     (sheet, ranges) => pasteCells(sheet, ranges, clipboard),
-    confirmFormulaReplacement,
+    confirmPasteLoss,
   );
   if (outcome !== 'rejected') clearCopiedRange();
   if (outcome === 'applied') showUndoToast(services, 'Pasted');

@@ -1,6 +1,6 @@
 import { formatCount } from '@/helpers/formatCount';
 import type { Services } from '@/services/services';
-import { requestConfirmation, showDialog } from '@/stores/dialog.store';
+import { requestConfirmation, showAlert } from '@/stores/dialog.store';
 import { getActiveSheet, getSession } from '@/stores/workbook.store';
 import { deleteSheet } from '@/workbook/commands/sheets';
 import { FileLimitError, UnsupportedFileError } from '@/workbook/fileErrors';
@@ -30,12 +30,11 @@ const findDependencyMessage = async (sheet: Sheet): Promise<string | null> => {
 const confirmDeletion = async (sheet: Sheet): Promise<boolean> => {
   const dependencyMessage = await findDependencyMessage(sheet);
   if (dependencyMessage) {
-    await showDialog({
+    await showAlert({
       title: `“${sheet.name}” can't be deleted`,
       message: dependencyMessage,
       icon: 'link-variant',
       severity: 'warning',
-      choices: [{ id: 'close', label: 'OK', variant: 'primary' }],
     });
     return false;
   }

@@ -39,7 +39,7 @@ export const CellContentField = ({ sheet }: CellContentFieldProps): ReactNode =>
       ref={inputRef}
       aria-label="Cell content"
       multiline
-      readOnly={!hasSelection}
+      editable={hasSelection}
       maxLineCount={cellInput ? typingLineCount : 1}
       placeholder={placeholder}
       value={cellInput?.text ?? getStoredText()}

@@ -60,7 +60,7 @@ export const OverflowMenu = ({ hasCells, onClose }: OverflowMenuProps): ReactNod
         style={placement}
         contentContainerStyle={styles.menu}
       >
-        <ScrollView role="menu" contentContainerClassName="py-2">
+        <ScrollView role="menu" className="rounded-card" contentContainerClassName="py-2">
           <MenuItem
             icon="content-copy"
             label="Copy"
@@ -108,7 +108,6 @@ const styles = StyleSheet.create({
   menu: {
     flexShrink: 1,
     width: 264,
-    overflow: 'hidden',
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.outline,

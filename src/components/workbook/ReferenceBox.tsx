@@ -51,7 +51,7 @@ export const ReferenceBox = ({ sheet }: ReferenceBoxProps): ReactNode => {
         ref={inputRef}
         aria-label="Cell reference"
         autoCapitalize="none"
-        readOnly={!sheet}
+        editable={sheet !== null}
         placeholder={isFinding ? 'Text, or a cell such as B4' : 'Find'}
         returnKeyType="go"
         submitBehavior="submit"

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useObstructionStore } from '@/stores/obstruction.store';
 import { useSelectionStore } from '@/stores/selection.store';
 import type { Sheet } from '@/workbook/workbook';
 
@@ -43,12 +44,18 @@ interface SelectionOverlayProps extends SheetProps {
 /** Floats over the bottom of the grid, so that what a selection shows never resizes the grid. */
 export const SelectionOverlay = ({ sheet, onHeightChange }: SelectionOverlayProps): ReactNode => {
   const isLandscape = useIsLandscape();
+  const setCellDetailsHeight = useObstructionStore((state) => state.setCellDetailsHeight);
+  useEffect(() => () => setCellDetailsHeight(0), [setCellDetailsHeight]);
+
   return (
     <View
       style={[styles.overlay, isLandscape ? styles.row : styles.column]}
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
     >
-      <View style={[styles.stack, isLandscape && styles.rowDetails]}>
+      <View
+        style={[styles.stack, isLandscape && styles.rowDetails]}
+        onLayout={({ nativeEvent }) => setCellDetailsHeight(nativeEvent.layout.height)}
+      >
         <CellDetails sheet={sheet} />
       </View>
       <View style={[styles.stack, isLandscape && styles.rowControls]}>

@@ -1,0 +1,1 @@
+export { SheetMenuScreen as default } from '@/screens/editor/SheetMenuScreen';
