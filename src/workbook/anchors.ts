@@ -9,7 +9,7 @@ interface Offset {
   y: number;
 }
 
-export const FIRST_CELL: CellPosition = { row: 0, column: 0 };
+const FIRST_CELL: CellPosition = { row: 0, column: 0 };
 
 /** An object that reaches less than this many px into a cell does not occupy it. */
 const EDGE_TOLERANCE = 0.5;

@@ -1,11 +1,14 @@
 import isEqual from 'lodash/isEqual';
 
+import { getAnchorStart } from '../anchors';
 import { type Cell, type CellContent, EMPTY_CONTENT, type Formula } from '../cell';
 import type { Clipboard } from '../clipboard';
+import type { Picture } from '../drawing';
 import { copyFormula } from '../formulas/translateFormula';
 import type { UndoEntry } from '../history';
 import type { CellPatchEntry, SheetChanges } from '../patch';
-import { type CellPosition, countColumns, isFirstCell, type Range } from '../range';
+import { getPictures } from '../pictures';
+import { type CellPosition, containsCell, countColumns, isFirstCell, type Range } from '../range';
 import { getCellStyle } from '../sheetCells';
 import { getCellSource, type Sheet } from '../workbook';
 import { applyStyleToFormat } from './applyStyle';
@@ -102,6 +105,13 @@ const pasteLayout = (sheet: Sheet, clipboard: Clipboard, allTargets: Range[]): S
   };
 };
 
+/** Another program's picture that starts outside the pasted `ranges` keeps its original XML. */
+const listRefittablePictures = (sheet: Sheet, ranges: readonly Range[]): Picture[] =>
+  getPictures(sheet).filter(
+    ({ photo, anchor }) =>
+      photo || ranges.some((range) => containsCell(range, getAnchorStart(sheet, anchor))),
+  );
+
 /**
  * Pastes at the top-left cell of `selection`. One copied cell or merged area fills all of
  * `selection` instead. The entry's `ranges` are the cells that were written.
@@ -117,7 +127,7 @@ export const pasteCells = (
   const changes = composeChanges(
     sheet,
     { cells, ...pasteLayout(sheet, clipboard, targets) },
-    (pasted) => refitPictures(sheet, pasted),
+    (pasted) => refitPictures(sheet, pasted, listRefittablePictures(pasted, ranges)),
     (pasted) => pastePictures(pasted, clipboard, targets),
   );
   return createUndoEntry('Paste', sheet, ranges, changes);

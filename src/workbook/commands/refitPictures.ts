@@ -2,15 +2,8 @@ import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 import sortedIndex from 'lodash/sortedIndex';
 
-import {
-  createMarker,
-  FIRST_CELL,
-  getAnchorSize,
-  getAnchorStart,
-  getMarkerOffset,
-  shiftMarker,
-} from '../anchors';
-import type { Anchor, AnchorMarker, PhotoProperties, Picture } from '../drawing';
+import { getAnchorSize, getAnchorStart, shiftMarker } from '../anchors';
+import type { Anchor, PhotoProperties, Picture } from '../drawing';
 import { getRangeSize, getRowHeight } from '../geometry';
 import { getCellArea } from '../merges';
 import type { SheetChanges } from '../patch';
@@ -59,21 +52,12 @@ const refitPhoto = (
   return needsRefit ? createPhotoAnchor(after, area, photo) : anchor;
 };
 
-/** The marker of `after` at the distance from A1 that `marker` has in `before`. */
-const preservePosition = (before: Sheet, after: Sheet, marker: AnchorMarker): AnchorMarker => {
-  const offset = getMarkerOffset(before, FIRST_CELL, marker);
-  const hasMoved = !isEqual(offset, getMarkerOffset(after, FIRST_CELL, marker));
-  return hasMoved ? createMarker(after, FIRST_CELL, offset) : marker;
-};
-
-/** Moves the markers of a picture that must not size with its cells, as Excel does on a resize. */
+/** Moves the end marker of a picture that must not size with its cells, so it is not stretched. */
 const preserveSize = (before: Sheet, after: Sheet, anchor: Anchor): Anchor => {
   if (anchor.kind !== 'twoCell' || anchor.editAs === 'twoCell') return anchor;
   const size = getAnchorSize(before, anchor);
-  const from =
-    anchor.editAs === 'absolute' ? preservePosition(before, after, anchor.from) : anchor.from;
-  if (from === anchor.from && isEqual(size, getAnchorSize(after, anchor))) return anchor;
-  return { ...anchor, from, to: shiftMarker(after, from, { x: size.width, y: size.height }) };
+  if (isEqual(size, getAnchorSize(after, anchor))) return anchor;
+  return { ...anchor, to: shiftMarker(after, anchor.from, { x: size.width, y: size.height }) };
 };
 
 /** Adapts `pictures` to the sizes and merges by which `after` differs from `before`. */
