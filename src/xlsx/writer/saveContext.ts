@@ -68,12 +68,30 @@ const readOriginalTabs = (
   );
 };
 
+/**
+ * Some producers relate each sheet to a drawing that they do not write. No new part may become
+ * it.
+ */
+const excludeMissingParts = async (
+  { sheets }: XlsxWorkbookSource,
+  output: OutputPackage,
+): Promise<void> => {
+  for (const sheet of sheets) {
+    const hasMissingPart = sheet.relationships.some(
+      ({ typeName, partPath }) => !partPath && typeName !== 'hyperlink',
+    );
+    if (!sheet.partPath || !hasMissingPart) continue;
+    output.pathAllocator.excludePaths((await output.getRelationships(sheet.partPath)).missingPaths);
+  }
+};
+
 export const createSaveContext = async (
   workbook: Workbook,
   signal?: AbortSignal,
 ): Promise<SaveContext> => {
   const source = getXlsxSource(workbook);
   const output = await createOutputPackage(source.zipPackage);
+  await excludeMissingParts(source, output);
   const part = await scanPart(await output.readText(source.workbookPath), signal);
   const workbookEditor = new SectionEditor(part, WORKBOOK_SECTION_ORDER);
   output.attachEditor(source.workbookPath, workbookEditor);

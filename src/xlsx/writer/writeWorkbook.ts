@@ -88,7 +88,10 @@ const buildEditedParts = async (
   return context.output.buildParts();
 };
 
-/** Streams the original file with all of the workbook's edits. It loads the sheets that it needs. */
+/**
+ * Streams the original file with all of the workbook's edits. It loads the sheets that it
+ * needs.
+ */
 export const writeWorkbook = async (
   workbook: Workbook,
   options: WriteWorkbookOptions,

@@ -3,11 +3,11 @@ import { crc32 } from '@exodus/bytes/crc.js';
 import type { SheetPart } from '../sheet/SheetPart';
 
 /**
- * A revision `uid`, an id in a comment thread, or the `tc=` author that links a note to its thread.
- * It captures the text before the GUID, the GUID's first group and its other groups.
+ * A revision `uid`, the id of a comment or a conditional format, or the `tc=` author that links a
+ * note to its thread. It captures the text before the GUID, its first group and its other groups.
  */
 const GUID_PATTERN =
-  /((?:(?::uid|\s(?:id|parentId|mentionId))=["']|>tc=)\{)([\dA-F]{8})((?:-[\dA-F]+){4})/gi;
+  /((?:(?::uid|\s(?:id|parentId|mentionId))=["']|>tc=|:id>)\{)([\dA-F]{8})((?:-[\dA-F]+){4})/gi;
 
 const PART_TYPES_WITH_GUIDS = ['comments', 'threadedComment', 'table', 'pivotTable'];
 

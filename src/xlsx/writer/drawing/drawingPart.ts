@@ -2,7 +2,7 @@ import pickBy from 'lodash/pickBy';
 
 import { forEachInBatches } from '../../forEachInBatches';
 import { getPartDirectory } from '../../partPaths';
-import { findRelationship } from '../../relationships';
+import { findRelationship, listRelatedPaths } from '../../relationships';
 import { createElement } from '../../xml/edit';
 import { findDescendants, getChildElements, getNumberAttribute } from '../../xml/query';
 import { parseSection } from '../../xml/sectionedPart';
@@ -36,12 +36,25 @@ const createShapeIdAllocator = async (root: XmlElement): Promise<() => number> =
   };
 };
 
+/** A sheet may be related to only one drawing, even to one that no `drawing` element refers to. */
+const findEmptyDrawing = async (
+  { output }: SaveContext,
+  { entries }: RelationshipList,
+): Promise<string | undefined> => {
+  const [path] = listRelatedPaths(entries, 'drawing');
+  return path && !(await output.readText(path)).includes('Anchor') ? path : undefined;
+};
+
 const addDrawing = async (context: SaveContext, loadedSheet: LoadedSheet): Promise<string> => {
   const { source, output, namespaces } = context;
   const { editor } = loadedSheet;
-  const path = output.reservePath(`${getPartDirectory(source.workbookPath)}drawings/drawing.xml`);
-  output.addTextPart(path, DRAWING_CONTENT_TYPE, '');
   const sheetRelationships = await output.getRelationships(loadedSheet.path);
+  const path =
+    (await findEmptyDrawing(context, sheetRelationships)) ??
+    output.pathAllocator.allocatePath(
+      `${getPartDirectory(source.workbookPath)}drawings/drawing.xml`,
+    );
+  output.addTextPart(path, DRAWING_CONTENT_TYPE, '');
   sheetRelationships.removeEntries(({ typeName, partPath }) => typeName === 'drawing' && !partPath);
   const id = sheetRelationships.addPart(`${namespaces.relationships}/drawing`, path);
   const attributes = { 'r:id': id, 'xmlns:r': namespaces.relationships };
@@ -80,7 +93,10 @@ export const openDrawing = async (
   return { path, root, relationships, allocateShapeId: await createShapeIdAllocator(root) };
 };
 
-/** Declares on `node` each namespace of `attributes` that the drawing does not bind in the same way. */
+/**
+ * Declares on `node` each namespace of `attributes` that the drawing does not bind in the same
+ * way.
+ */
 export const declareNamespaces = (
   { root }: DrawingPart,
   node: XmlElement,

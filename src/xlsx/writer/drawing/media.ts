@@ -35,7 +35,9 @@ export const createMediaResolver = (
     for (const originalPath of originalPathsBySize[sizeBytes] ?? []) {
       if (await hasBytes(zipPackage, originalPath, await readBytes())) return originalPath;
     }
-    const path = output.reservePath(`${getPartDirectory(workbookPath)}media/image.jpeg`);
+    const path = output.pathAllocator.allocatePath(
+      `${getPartDirectory(workbookPath)}media/image.jpeg`,
+    );
     output.addPart({ kind: 'stored', path, sizeBytes, readBytes }, 'image/jpeg');
     return path;
   };

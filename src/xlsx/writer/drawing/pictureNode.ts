@@ -65,7 +65,10 @@ const setPhotoProperties = (
   }
 };
 
-/** Writes the position and size mode of `picture` into every `mc:AlternateContent` branch of `node`. */
+/**
+ * Writes the position and size mode of `picture` into every `mc:AlternateContent` branch of
+ * `node`.
+ */
 export const updatePictureNode = (
   node: XmlElement,
   { anchor, photo }: Picture,

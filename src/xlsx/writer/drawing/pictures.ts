@@ -37,7 +37,10 @@ const createNode = async (
   return node;
 };
 
-/** Document order is stacking order: an edited picture keeps its position, and new ones come last. */
+/**
+ * Document order is stacking order: an edited picture keeps its position, and new ones come
+ * last.
+ */
 const listNodes = async (
   context: PictureContext,
   { sheet, cellSource }: LoadedSheet,

@@ -67,7 +67,10 @@ export const getTransformBounds = (
   };
 };
 
-/** Excel positions a picture by its anchor, but iOS previews use `xfrm`. Rotation and flips stay. */
+/**
+ * Excel positions a picture by its anchor, but iOS previews use `xfrm`. Rotation and flips
+ * stay.
+ */
 export const setTransform = (
   shapeProperties: XmlElement,
   bounds: Rectangle,

@@ -5,7 +5,10 @@ import { findSection, type SectionedPart } from '../../xml/sectionedPart';
 import type { TextMapper } from './elements';
 import { TextEditor } from './TextEditor';
 
-/** Edits the children of a part's root element. A mapper that returns no text removes its section. */
+/**
+ * Edits the children of a part's root element. A mapper that returns no text removes its
+ * section.
+ */
 export class SectionEditor extends TextEditor {
   readonly part: SectionedPart;
   /** The namespace prefix for new elements, such as `x:`. */

@@ -1,10 +1,11 @@
 import { CONTENT_TYPES_PATH } from '../../contentTypes';
-import { getPartKey, getRelationshipsPath } from '../../partPaths';
+import { getRelationshipsPath } from '../../partPaths';
 import type { OutputPart } from '../../zip/writePackage';
 import type { ZipPackage } from '../../zip/zipPackage';
 import type { TextMapper } from '../markup/elements';
 import { TextEditor } from '../markup/TextEditor';
 import { ContentTypeList } from './ContentTypeList';
+import { PathAllocator } from './PathAllocator';
 import { readRelationshipList, RelationshipList } from './RelationshipList';
 import { encodeTextPart } from './textPart';
 import { skipIfUnreadable } from './unreadableParts';
@@ -12,29 +13,24 @@ import { skipIfUnreadable } from './unreadableParts';
 type PendingPart = OutputPart | { kind: 'text'; text: string };
 
 const RELATIONSHIPS_CONTENT_TYPE = 'application/vnd.openxmlformats-package.relationships+xml';
-const NUMBERED_PATH_PATTERN = /^(.*?)\d*(\.[^./]*)?$/;
 
 export const listOriginalParts = ({ partPaths }: ZipPackage): OutputPart[] =>
   partPaths.map((path) => ({ kind: 'copied', path, sourcePath: path }));
 
 /** The package that one save writes. A part keeps its compressed bytes unless it is changed. */
 export class OutputPackage {
+  readonly pathAllocator = new PathAllocator();
   private readonly source: ZipPackage;
   private readonly contentTypes: ContentTypeList;
   private readonly parts: Map<string, PendingPart>;
   private readonly editors = new Map<string, TextEditor>();
   private readonly relationshipLists = new Map<string, RelationshipList>();
-  private readonly lastNumbersByStem = new Map<string, number>();
-  /** The keys of the original paths without their extensions. */
-  private readonly originalStems: Set<string>;
 
   constructor(source: ZipPackage, contentTypes: ContentTypeList) {
     this.source = source;
     this.contentTypes = contentTypes;
     this.parts = new Map(listOriginalParts(source).map((part) => [part.path, part]));
-    this.originalStems = new Set(
-      source.partPaths.map((path) => getPartKey(path).replace(/\.[^./]*$/, '')),
-    );
+    this.pathAllocator.excludePaths(source.partPaths);
   }
 
   get partPaths(): string[] {
@@ -44,15 +40,6 @@ export class OutputPackage {
   /** The targets of all removed relationships. */
   get releasedPaths(): string[] {
     return [...this.relationshipLists.values()].flatMap((list) => list.releasedPaths);
-  }
-
-  /** Returns `templatePath` with an unused number before its extension. */
-  reservePath(templatePath: string): string {
-    const [, stem = '', extension = ''] = NUMBERED_PATH_PATTERN.exec(templatePath) ?? [];
-    let number = (this.lastNumbersByStem.get(getPartKey(stem)) ?? 0) + 1;
-    while (this.originalStems.has(getPartKey(stem + number))) number += 1;
-    this.lastNumbersByStem.set(getPartKey(stem), number);
-    return stem + number + extension;
   }
 
   addPart(part: OutputPart, contentType: string | undefined): void {
@@ -65,9 +52,12 @@ export class OutputPackage {
     this.contentTypes.setType(path, contentType);
   }
 
-  /** Copies an original part, with its relationships, within its directory. Returns the new path. */
+  /**
+   * Copies an original part, with its relationships, within its directory. Returns the new
+   * path.
+   */
   async copyPart(sourcePath: string): Promise<string> {
-    const path = this.reservePath(sourcePath);
+    const path = this.pathAllocator.allocatePath(sourcePath);
     this.addPart({ kind: 'copied', path, sourcePath }, this.contentTypes.getType(sourcePath));
     const relationships = await readRelationshipList(this.source, sourcePath);
     relationships.isChanged = relationships.entries.length > 0;

@@ -1,6 +1,6 @@
 import partition from 'lodash/partition';
 
-import { getPartDirectory, getRelationshipsPath } from '../../partPaths';
+import { getPartDirectory, getRelationshipsPath, resolveTarget } from '../../partPaths';
 import { parseRelationship, type Relationship } from '../../relationships';
 import { createElement, setAttribute } from '../../xml/edit';
 import { findChildren, getAttribute, getPrefix } from '../../xml/query';
@@ -44,6 +44,13 @@ export class RelationshipList {
 
   get entries(): readonly RelationshipEntry[] {
     return this.currentEntries;
+  }
+
+  /** The paths that relationships refer to although the package has no such part. */
+  get missingPaths(): string[] {
+    return this.currentEntries
+      .filter(({ partPath }) => !partPath)
+      .map(({ element }) => resolveTarget(this.sourcePath, getAttribute(element, 'Target') ?? ''));
   }
 
   /** Returns the id of a relationship to `partPath`, which it adds unless there is one. */

@@ -34,7 +34,10 @@ const findReachableParts = async (
   return typeNames;
 };
 
-/** The paths of the parts of `typeNames` that belong to the sheets at `sheetPaths`, at any depth. */
+/**
+ * The paths of the parts of `typeNames` that belong to the sheets at `sheetPaths`, at any
+ * depth.
+ */
 export const listOwnedParts = async (
   output: OutputPackage,
   sheetPaths: readonly string[],

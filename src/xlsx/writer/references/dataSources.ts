@@ -16,10 +16,13 @@ const DATA_SOURCE_ELEMENTS = 'worksheetSource|rangeSet|dataRef';
 /** `[Book.xlsx]Site plan!PivotTable1`, in which the sheet name is never quoted. */
 const PIVOT_TABLE_NAME_PATTERN = /^(\[[^\]]*\])?(.+)(![^!]*)$/;
 
-/** A source that has an `r:id` is in another workbook, and is read as empty. */
+/** A data source or hyperlink that has an `r:id` is in another file. */
+export const isExternal = (tag: string): boolean => /\s[\w.-]+:id\s*=/.test(tag);
+
+/** An external source is read as empty. */
 const parseDataSource = (tag: string): DataSource => {
   const readName = (name: string): string =>
-    /\s\w+:id\s*=/.test(tag) ? '' : decodeXstring(readAttribute(tag, name) ?? '');
+    isExternal(tag) ? '' : decodeXstring(readAttribute(tag, name) ?? '');
   return { sheetName: readName('sheet'), rangeName: readName('name') };
 };
 

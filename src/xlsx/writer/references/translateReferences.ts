@@ -3,11 +3,11 @@ import { needsTranslation, translateFormula } from '@/workbook/formulas/translat
 import { forEachInBatches } from '../../forEachInBatches';
 import { listRelatedPaths } from '../../relationships';
 import { replaceAttributeValues } from '../markup/attributes';
-import { replaceTexts, type TextMapper } from '../markup/elements';
+import { replaceStartTags, replaceTexts, type TextMapper } from '../markup/elements';
 import { listOwnedParts } from '../package/partGraph';
 import type { SaveContext } from '../saveContext';
 import { listRowSpans, type SheetPart } from '../sheet/SheetPart';
-import { translateDataSources, translatePivotSource } from './dataSources';
+import { isExternal, translateDataSources, translatePivotSource } from './dataSources';
 import { replacePartFormulas } from './partFormulas';
 
 /** As in Excel, a link to a deleted sheet stays as it is. */
@@ -18,16 +18,19 @@ const translateLocation = (location: string, translate: TextMapper): string => {
   return location.startsWith('#') ? `#${translatedReference}` : translatedReference;
 };
 
-/** A cell's link has a `location`. A shape's link is a relationship whose target starts with `#`. */
+/**
+ * A cell's link has a `location`. A shape's link is a relationship whose target starts with
+ * `#`.
+ */
 const translateHyperlinks = async (
   { output }: SaveContext,
   sheetPart: SheetPart,
   translate: TextMapper,
 ): Promise<void> => {
   const mapLocation: TextMapper = (location) => translateLocation(location, translate);
-  await sheetPart.editOutsideRows((xml) =>
-    replaceAttributeValues(xml, 'hyperlink', /^location$/, mapLocation),
-  );
+  const mapTag: TextMapper = (tag) =>
+    isExternal(tag) ? tag : replaceAttributeValues(tag, 'hyperlink', /^location$/, mapLocation);
+  await sheetPart.editOutsideRows((xml) => replaceStartTags(xml, 'hyperlink', mapTag));
   const drawingPaths = await listOwnedParts(output, [sheetPart.path], ['drawing']);
   for (const path of [sheetPart.path, ...drawingPaths]) {
     const relationships = await output.getRelationships(path);

@@ -1,6 +1,8 @@
 import type { CellContent, Formula } from '@/workbook/cell';
+import { translateFormula } from '@/workbook/formulas/translateFormula';
 import { type CellPosition, createRange } from '@/workbook/range';
 import { formatRangeReference } from '@/workbook/reference';
+import type { Sheet, Workbook } from '@/workbook/workbook';
 
 import { escapeXml } from '../../xml/escape';
 import { buildXml, type XmlElement } from '../../xml/tree';
@@ -42,6 +44,17 @@ const createStoredContent = (
   if (typeof value === 'object') return { type: 'e', child: createValue(value.error) };
   if (sharedStringIndex !== undefined) return { type: 's', child: createValue(sharedStringIndex) };
   return { type: 'inlineStr', child: createInlineString(create, value, runs) };
+};
+
+/** Returns `content` with the current sheet and table names in its formula. */
+export const translateContent = (
+  workbook: Workbook,
+  sheet: Sheet,
+  content: CellContent,
+): CellContent => {
+  const { formula } = content;
+  if (!formula) return content;
+  return { ...content, formula: { ...formula, text: translateFormula(workbook, sheet, formula) } };
 };
 
 /** A formula is written without a cached result. `cm` and `vm` describe the replaced content. */

@@ -23,7 +23,10 @@ export const replaceCells = (
   });
 };
 
-/** `rowXmls` has several elements when the file repeats a row. As on reading, the last cell wins. */
+/**
+ * `rowXmls` has several elements when the file repeats a row. As on reading, the last cell
+ * wins.
+ */
 export const splitRow = (rowXmls: readonly string[]): SplitRow => {
   const cells = new Map<number, string>();
   const takeCell = (cellXml: string, column: number): string => {

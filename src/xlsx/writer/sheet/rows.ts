@@ -2,7 +2,6 @@ import sortedIndexBy from 'lodash/sortedIndexBy';
 
 import { yieldWhenDue } from '@/helpers/task';
 import type { CellEdit } from '@/workbook/cell';
-import { translateFormula } from '@/workbook/formulas/translateFormula';
 import { getRowHeight, isStoredRowHeightOutdated } from '@/workbook/geometry';
 import type { CellPosition } from '@/workbook/range';
 import { formatCellReference } from '@/workbook/reference';
@@ -14,7 +13,7 @@ import { withAttributes } from '../markup/attributes';
 import { withContent } from '../markup/elements';
 import { createElementFactory } from '../markup/treeEdits';
 import type { StyleIndexLookup } from '../styles/stylesPart';
-import { removeCachedValue, replaceCellContent } from './cellContent';
+import { removeCachedValue, replaceCellContent, translateContent } from './cellContent';
 import type { LoadedSheet } from './loadedSheet';
 import { joinRow, splitRow } from './rowCells';
 
@@ -44,12 +43,8 @@ const editCell = (
   const xml = format ? withAttributes(cellXml, { s: getStyleIndex(format) }) : cellXml;
   if (!content) return xml;
   onOverwrite(cellXml);
-  const formula = content.formula && {
-    ...content.formula,
-    text: translateFormula(workbook, sheet, content.formula),
-  };
   const create = createElementFactory(editor.prefix);
-  return replaceCellContent(create, xml, position, { ...content, formula });
+  return replaceCellContent(create, xml, position, translateContent(workbook, sheet, content));
 };
 
 const getHeightAttributes = (sheet: Sheet, row: number): Record<string, number> => {
@@ -105,7 +100,10 @@ const writeRow = (context: RowContext, row: number): void => {
   editor.insertXml(offset, buildNewRow(context, row));
 };
 
-/** Rewrites the rows that have an edit or a stale result. Within them, other cells keep their XML. */
+/**
+ * Rewrites the rows that have an edit or a stale result. Within them, other cells keep their
+ * XML.
+ */
 export const writeRows = async (context: RowContext): Promise<void> => {
   const hasStoredRows = context.cellSource.rows.spans.length > 0;
   const newRowXmls: string[] = [];

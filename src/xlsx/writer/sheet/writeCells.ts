@@ -7,6 +7,7 @@ import { listStringIndexes } from '../workbook/sharedStrings';
 import { hasEdits, loadSheet } from './loadedSheet';
 import { writeRows } from './rows';
 import type { SheetPart } from './SheetPart';
+import { writeTableTotals } from './tableTotals';
 
 /** What the overwritten cells held in the original file. */
 interface OverwrittenContent {
@@ -32,6 +33,7 @@ export const writeCells = async (
     if (!staleColumns && !hasEdits(sheetPart.sheet)) continue;
     const loadedSheet = await loadSheet(sheetPart);
     await writeRows({ ...loadedSheet, workbook, getStyleIndex, staleColumns, onOverwrite, signal });
+    await writeTableTotals(context, sheetPart);
   }
   return overwritten;
 };

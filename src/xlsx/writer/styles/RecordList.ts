@@ -22,8 +22,12 @@ export class RecordList {
   private readonly recordXmls: string[];
   private readonly originalCount: number;
   private readonly indexesByKey = new Map<string, number>();
+  private readonly excludedIndexes = new Set<number>();
 
-  /** Excel gives the first indexes a fixed meaning: `reservedRecords` fills those that are missing. */
+  /**
+   * Excel gives the first indexes a fixed meaning: `reservedRecords` fills those that are
+   * missing.
+   */
   constructor(
     editor: SectionEditor,
     sectionName: string,
@@ -43,8 +47,13 @@ export class RecordList {
   /** Must resolve before `addRecord` is called. */
   indexRecords(): Promise<void> {
     return forEachInBatches([...this.recordXmls.entries()].reverse(), ([index, xml]) => {
-      this.indexesByKey.set(getRecordKey(xml), index);
+      if (!this.excludedIndexes.has(index)) this.indexesByKey.set(getRecordKey(xml), index);
     });
+  }
+
+  /** Keeps `addRecord` from returning `index`. */
+  excludeRecord(index: number): void {
+    this.excludedIndexes.add(index);
   }
 
   /** Returns a new tree. As on reading, an `index` that is out of range denotes the default. */

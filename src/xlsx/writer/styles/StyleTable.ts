@@ -26,6 +26,9 @@ const createComponents = (editor: SectionEditor, isStrict: boolean): Component[]
   const font = create('font', {}, [create('sz', { val: size }), create('name', { val: name })]);
   const createFill = (patternType: string): XmlElement =>
     create('fill', {}, [create('patternFill', { patternType })]);
+  const fills = new RecordList(editor, 'fills', [createFill('none'), createFill('gray125')]);
+  // Excel draws fill 1 as `gray125`, whatever the file stores there.
+  fills.excludeRecord(1);
   return [
     {
       records: new RecordList(editor, 'fonts', [font]),
@@ -35,7 +38,7 @@ const createComponents = (editor: SectionEditor, isStrict: boolean): Component[]
       editRecord: editFont,
     },
     {
-      records: new RecordList(editor, 'fills', [createFill('none'), createFill('gray125')]),
+      records: fills,
       properties: ['fillColor'],
       indexAttribute: 'fillId',
       applyAttribute: 'applyFill',

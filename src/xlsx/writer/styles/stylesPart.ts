@@ -33,7 +33,7 @@ const addStylesRelationship = async (context: SaveContext): Promise<string> => {
   const { source, output, namespaces } = context;
   const conventionalPath = `${getPartDirectory(source.workbookPath)}styles.xml`;
   const isTaken = source.zipPackage.findPartPath(conventionalPath) !== undefined;
-  const path = isTaken ? output.reservePath(conventionalPath) : conventionalPath;
+  const path = isTaken ? output.pathAllocator.allocatePath(conventionalPath) : conventionalPath;
   const relationships = await output.getRelationships(source.workbookPath);
   relationships.removeEntries(({ typeName }) => typeName === 'styles');
   relationships.addPart(`${namespaces.relationships}/styles`, path);

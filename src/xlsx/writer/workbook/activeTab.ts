@@ -13,11 +13,13 @@ import type { SheetPart } from '../sheet/SheetPart';
 import { isSheetListChanged } from './sheetList';
 
 /** A phone takes about a second to rewrite a part of this size. */
-const MAX_CHEAP_REWRITE_BYTES = 2 * BYTES_PER_MEGABYTE;
+const MAX_REWRITE_BYTES = 2 * BYTES_PER_MEGABYTE;
 
-const isRewriteCheap = ({ source }: SaveContext, sheetPart: SheetPart): boolean => {
+/** Selecting a tab does not justify rewriting a large part, or a legacy dialog or macro sheet. */
+const mayRewrite = ({ source }: SaveContext, sheetPart: SheetPart): boolean => {
   const { uncompressedSize } = source.zipPackage.getEntry(sheetPart.sourcePath);
-  return sheetPart.isChanged || uncompressedSize <= MAX_CHEAP_REWRITE_BYTES;
+  const isLegacy = ['dialogsheet', 'macrosheet'].includes(sheetPart.source.kind);
+  return sheetPart.isChanged || (!isLegacy && uncompressedSize <= MAX_REWRITE_BYTES);
 };
 
 /** `sheetViews` is near the start of a sheet part, so the rest is not inflated. */
@@ -41,6 +43,24 @@ const setTabSelected = async (sheetPart: SheetPart, isSelected: boolean): Promis
   (await sheetPart.openEditor())?.editSections('sheetViews', (xml) =>
     replaceStartTags(xml, 'sheetView', (tag) => withAttributes(tag, { tabSelected })),
   );
+};
+
+/**
+ * Excel groups the active sheet with all selected ones, and repeats each edit on the whole
+ * group.
+ */
+const selectSingleTab = async (
+  context: SaveContext,
+  sheetParts: readonly SheetPart[],
+  activeSheet: SheetPart,
+): Promise<void> => {
+  const selectedSheets = await listSelectedSheets(context, sheetParts);
+  for (const sheetPart of without(selectedSheets, activeSheet)) {
+    await setTabSelected(sheetPart, false);
+  }
+  if (!selectedSheets.includes(activeSheet) && mayRewrite(context, activeSheet)) {
+    await setTabSelected(activeSheet, true);
+  }
 };
 
 const writeWorkbookViews = (
@@ -83,31 +103,20 @@ const findOriginalActiveSheet = (
   return sheetParts.find(({ sheet }) => sheet.id === activeSource?.id && !activeSource.isHidden);
 };
 
-/**
- * Makes the file open on `activeSheetId`, with no other tab selected: Excel would repeat each edit
- * on all selected sheets. The file keeps its active sheet if deselecting it is too slow.
- */
+/** The file keeps its active sheet when that sheet may not be rewritten to deselect it. */
 export const writeActiveTab = async (
   context: SaveContext,
   sheetParts: readonly SheetPart[],
   activeSheetId: string,
 ): Promise<void> => {
-  const requestedSheet = sheetParts.find(({ sheet }) => sheet.id === activeSheetId);
-  if (!requestedSheet) throw new Error(`activeSheetId ${activeSheetId} is not in workbook.sheets`);
   const originalSheet = findOriginalActiveSheet(context, sheetParts);
-  if (requestedSheet === originalSheet && !isSheetListChanged(context.workbook)) return;
-
-  const selectedSheets = await listSelectedSheets(context, sheetParts);
-  const keepsOriginal =
-    originalSheet &&
-    selectedSheets.includes(originalSheet) &&
-    !isRewriteCheap(context, originalSheet);
-  const activeSheet = keepsOriginal ? originalSheet : requestedSheet;
-  for (const sheetPart of without(selectedSheets, activeSheet))
-    await setTabSelected(sheetPart, false);
-  if (!selectedSheets.includes(activeSheet) && isRewriteCheap(context, activeSheet)) {
-    await setTabSelected(activeSheet, true);
-  }
+  const activeSheet =
+    originalSheet && !mayRewrite(context, originalSheet)
+      ? originalSheet
+      : sheetParts.find(({ sheet }) => sheet.id === activeSheetId);
+  if (!activeSheet) throw new Error(`activeSheetId ${activeSheetId} is not in workbook.sheets`);
+  if (activeSheet === originalSheet && !isSheetListChanged(context.workbook)) return;
+  await selectSingleTab(context, sheetParts, activeSheet);
   writeWorkbookViews(context, activeSheet);
   writeCustomViews(context, sheetParts, activeSheet);
 };

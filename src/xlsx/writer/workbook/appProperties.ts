@@ -11,7 +11,10 @@ import { createElementFactory } from '../markup/treeEdits';
 import { skipIfUnreadable } from '../package/unreadableParts';
 import type { SaveContext } from '../saveContext';
 
-/** The titles under one heading, such as "Worksheets" or "Named Ranges" in the author's language. */
+/**
+ * The titles under one heading, such as "Worksheets" or "Named Ranges" in the author's
+ * language.
+ */
 interface TitleGroup {
   /** The two variants of `HeadingPairs`: the heading and the number of titles. */
   headingPair: XmlElement[];
@@ -30,7 +33,10 @@ const parseGroups = (headings: XmlElement, titles: XmlElement): TitleGroup[] => 
   });
 };
 
-/** A title such as `Site!Print_Area` yields one title for the sheet and one for each of its copies. */
+/**
+ * A title such as `Site!Print_Area` yields one title for the sheet and one for each of its
+ * copies.
+ */
 const translateNameTitle = (workbook: Workbook, text: string): string[] => {
   const scopes = [null, ...workbook.sheets.filter(({ id, source }) => id !== source.id)];
   const titles = scopes.map((sheet) => translateFormula(workbook, sheet, { text }));

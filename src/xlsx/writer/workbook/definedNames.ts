@@ -4,7 +4,7 @@ import type { Sheet, Workbook } from '@/workbook/workbook';
 
 import { forEachInBatches } from '../../forEachInBatches';
 import { findSection } from '../../xml/sectionedPart';
-import { type NameCopies, copyWorkbookNames } from '../copy/definedNames';
+import type { NameCopies } from '../copy/definedNames';
 import { withAttributes } from '../markup/attributes';
 import { replaceTexts, withContent } from '../markup/elements';
 import type { SaveContext } from '../saveContext';
@@ -12,7 +12,10 @@ import type { SaveContext } from '../saveContext';
 const translateElement = (workbook: Workbook, sheet: Sheet | null, elementXml: string): string =>
   replaceTexts(elementXml, 'definedName', (text) => translateFormula(workbook, sheet, { text }));
 
-/** The elements that replace one original `definedName` element: none, itself, or also its copies. */
+/**
+ * The elements that replace one original `definedName` element: none, itself, or also its
+ * copies.
+ */
 const listSavedElements = (
   { workbook }: SaveContext,
   nameCopies: NameCopies,
@@ -35,7 +38,10 @@ const listSavedElements = (
   return [translateElement(workbook, null, elementXml), ...copiedElements];
 };
 
-/** `localSheetId` is an index into the sheet list, so it changes with every move, copy or delete. */
+/**
+ * `localSheetId` is an index into the sheet list, so it changes with every move, copy or
+ * delete.
+ */
 export const writeDefinedNames = async (
   context: SaveContext,
   nameCopies: NameCopies,

@@ -18,7 +18,7 @@ export const listStringIndexes = (cellsXml: string): number[] =>
     Number(match[1]),
   );
 
-/** Passes the current text of each row to `visitRow`. Resolves to false for an unreadable sheet. */
+/** Visits the current text of each original row. Resolves to false for an unreadable sheet. */
 const scanRows = async (
   sheetPart: SheetPart | undefined,
   visitRow: (rowXml: string) => void,
@@ -45,6 +45,10 @@ const findUnusedIndexes = async (
     if (indexes.size > 0) listStringIndexes(rowXml).forEach((index) => indexes.delete(index));
   };
   for (const sheetPart of sheetParts) {
+    // A pasted string may be in a new row, which `scanRows` does not visit.
+    await forEachInBatches([...sheetPart.sheet.overlay.cells.values()], (edits) =>
+      edits.forEach(({ content }) => indexes.delete(content?.sharedStringIndex ?? -1)),
+    );
     // An unreadable sheet may use any string.
     if (indexes.size > 0 && !(await scanRows(sheetPart, keepUsedIndexes))) indexes.clear();
   }

@@ -33,7 +33,10 @@ const copyTab = async (context: SaveContext, sheet: Sheet, tabId: number): Promi
 const setTabName = (elementXml: string, { name, source }: Sheet): string =>
   name === source.name ? elementXml : withAttributes(elementXml, { name: encodeXstring(name) });
 
-/** Writes the `sheets` section, adds the parts of each copy and releases those of deleted sheets. */
+/**
+ * Writes the `sheets` section, adds the parts of each copy and releases those of deleted
+ * sheets.
+ */
 export const writeSheetList = async (context: SaveContext): Promise<SheetPart[]> => {
   const { workbook, source, output, workbookEditor, originalTabs } = context;
   const sheetParts: SheetPart[] = [];

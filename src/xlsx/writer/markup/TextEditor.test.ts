@@ -1,0 +1,15 @@
+import { TextEditor } from './TextEditor';
+
+it('puts an insertion before a replacement at the same offset', () => {
+  const editor = new TextEditor('<a/><c/>');
+  editor.editSpan({ start: 4, end: 8 }, () => '<d/>');
+  editor.insertXml(4, '<b/>');
+  expect([...editor.generateSlices()]).toEqual(['<a/><b/><d/>']);
+});
+
+it('slices a long text without splitting a surrogate pair', () => {
+  const xml = `<t>${'📷'.repeat(1000)}</t>`.repeat(100);
+  const slices = Array.from(new TextEditor(xml).generateSlices(), (slice) => Buffer.from(slice));
+  expect(slices.length).toBeGreaterThan(2);
+  expect(Buffer.concat(slices).toString()).toBe(xml);
+});
