@@ -1,16 +1,20 @@
 import { runCommand } from '@/actions/commands/runCommand';
+import { confirmPhotos } from '@/actions/photos/confirmPhotos';
 import { changeQueueStep } from '@/actions/photos/photoQueue';
+import { startInsertion } from '@/actions/photos/startPhotoQueue';
+import { takePhoto } from '@/actions/photos/takePhoto';
+import { usePhotoQueueStore } from '@/stores/photoQueue.store';
+import { useSelectionStore } from '@/stores/selection.store';
 import { getActiveSheet } from '@/stores/workbook.store';
 import type { CellValue } from '@/workbook/cell';
 import { setCellValue } from '@/workbook/commands/setCellValue';
 import { getCell } from '@/workbook/sheetCells';
 
-import { confirmKeepRatio, startQueue, takeShot, waitForProcessing } from './photoSession';
 import type { TestDevice } from './testDevice';
-import { parseCell } from './workbooks';
+import { parseCell, parseRange } from './workbooks';
 
 export const enterValue = (
-  { services }: TestDevice,
+  { services }: Pick<TestDevice, 'services'>,
   reference: string,
   value: CellValue,
 ): Promise<boolean> =>
@@ -21,14 +25,17 @@ export const readValue = (reference: string): CellValue =>
 
 /** Opens the camera for the cells of `reference`, and takes `shotCount` distinct shots. */
 export const takeShots = async (
-  device: TestDevice,
+  { services }: TestDevice,
   reference: string,
   shotCount: number,
 ): Promise<void> => {
-  await startQueue(device, reference);
-  await changeQueueStep(device.services, 'camera');
-  for (let index = 0; index < shotCount; index += 1) await takeShot(device);
-  await waitForProcessing();
+  useSelectionStore.getState().selectRanges([parseRange(reference)]);
+  await startInsertion(services);
+  await changeQueueStep(services, 'camera');
+  for (let index = 0; index < shotCount; index += 1) {
+    await takePhoto(services, () => services.camera.capturePhoto('off'));
+  }
+  await usePhotoQueueStore.getState().processingTask;
 };
 
 export const insertShots = async (
@@ -37,7 +44,7 @@ export const insertShots = async (
   shotCount: number,
 ): Promise<void> => {
   await takeShots(device, reference, shotCount);
-  await confirmKeepRatio(device);
+  await confirmPhotos(device.services, { size: { sizeMode: 'ratio' } });
 };
 
 export const listFileKeys = ({ files }: TestDevice, prefix: string): string[] =>

@@ -6,7 +6,7 @@ import { captureState } from '../support/captureState';
 import { injectFaults } from '../support/faults';
 import { deleteUserFile, openFile, pickFile, visitHome } from '../support/home';
 import { getButton, insertCameraPhotos } from '../support/photos';
-import { saveAndDownload } from '../support/save';
+import { getDialogButton, saveAndDownload } from '../support/save';
 import { test } from '../support/test';
 
 const LONG_FILE_NAME =
@@ -55,7 +55,7 @@ test('draft and recent files', async ({ page }) => {
 
   await getButton(page, 'Discard').tap();
   await captureDialog(page, 'home-draft-discard');
-  await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).tap();
+  await getDialogButton(page, 'Discard').tap();
   await captureState(page, 'home-recent-files');
 
   await getButton(page, 'Options for Harbour yard.xlsx').tap();

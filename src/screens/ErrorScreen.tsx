@@ -30,8 +30,7 @@ export const ErrorScreen = ({ error, retry }: ErrorBoundaryProps): ReactNode => 
             Something went wrong
           </Text>
           <Text className="max-w-[340px] text-center font-regular text-body text-textSecondary">
-            Your photos and changes are safe on this phone. Go back to Home and choose Continue to
-            carry on.
+            Any unsaved photos and changes are safe on this phone. You can continue from Home.
           </Text>
           <View className="mt-4 w-full max-w-[420px] gap-0.5 rounded-control bg-surface px-4 py-3">
             <Text className="font-medium text-caption text-text">Technical details</Text>

@@ -11,6 +11,7 @@ import { Button } from '@/components/Button';
 import { DraftCards } from '@/components/home/DraftCards';
 import { EmptyState } from '@/components/home/EmptyState';
 import { HomeLayout } from '@/components/home/HomeLayout';
+import { OpenFileButton } from '@/components/home/OpenFileButton';
 import { RecentFileList } from '@/components/home/RecentFileList';
 import { useIncomingFiles, useOpenWorkbook } from '@/components/home/useOpenWorkbook';
 import { InterruptedOverwriteCards } from '@/components/save/InterruptedOverwriteCards';
@@ -27,14 +28,7 @@ export const HomeScreen = (): ReactNode => {
   useEffect(() => void loadStoredState(services), [services]);
   useIncomingFiles();
 
-  const openButton = (
-    <Button
-      label="Open file"
-      icon="folder-open-outline"
-      variant="primary"
-      onPress={() => openWorkbook(openPickedFile)}
-    />
-  );
+  const openButton = <OpenFileButton onPress={() => openWorkbook(openPickedFile)} />;
   if (!isLoaded) return <HomeLayout footer={openButton} />;
 
   const sampleButton = (

@@ -14,7 +14,7 @@ import { useRecentFilesStore } from '@/stores/recentFiles.store';
 
 import { NotFoundScreen } from './NotFoundScreen';
 
-const OWN_FILE_NOTE = 'Remove only takes it off this list. The file stays where it is.';
+const OWN_FILE_NOTE = "Removing it from this list doesn't delete the file.";
 
 const ACCESS_NOTES: Record<DocumentAccess, string> = {
   writable: OWN_FILE_NOTE,

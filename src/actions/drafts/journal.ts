@@ -1,7 +1,7 @@
 import { getJournalPath } from '@/actions/storagePaths';
 import { isStorageFullError } from '@/services/fileErrors';
 import type { Services } from '@/services/services';
-import { showDialog, useDialogStore } from '@/stores/dialog.store';
+import { showAlert, useDialogStore } from '@/stores/dialog.store';
 import { getSession, type InitialSession, selectIsDirty } from '@/stores/workbook.store';
 
 import { countInsertedPhotos } from './countUnsavedPhotos';
@@ -59,12 +59,11 @@ const reportWriteError = (error: unknown): void => {
   const title = isStorageFull ? 'Your phone is out of space' : "Your work couldn't be backed up";
   if (useDialogStore.getState().pendingDialogs.some((dialog) => dialog.title === title)) return;
   const advice = isStorageFull ? 'Free up some space, then save.' : 'Save the file now.';
-  void showDialog({
+  void showAlert({
     title,
     message: `Your latest changes are still here, but they would be lost if Cellshot closed. ${advice}`,
     icon: 'alert-outline',
     severity: 'warning',
-    choices: [{ id: 'close', label: 'OK', variant: 'primary' }],
   });
 };
 

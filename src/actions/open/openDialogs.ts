@@ -1,7 +1,7 @@
 import { describeDraft } from '@/actions/drafts/describeDraft';
 import { formatFileSize } from '@/helpers/formatFileSize';
 import type { DocumentReference } from '@/services/documents';
-import { requestConfirmation, showDialog } from '@/stores/dialog.store';
+import { requestConfirmation, showAlert, showDialog } from '@/stores/dialog.store';
 import type { DraftSummary } from '@/stores/drafts.store';
 
 export const confirmLargeFile = ({ displayName, sizeBytes }: DocumentReference): Promise<boolean> =>
@@ -38,20 +38,18 @@ export const offerPickerForInaccessibleFile = (fileName: string): Promise<boolea
     confirmLabel: 'Choose file',
   });
 
-export const showRestoreError = (fileName: string): Promise<unknown> =>
-  showDialog({
+export const showRestoreError = (fileName: string): Promise<void> =>
+  showAlert({
     title: "Your unsaved work couldn't be opened",
     message: `Your work in ${fileName} is still on this phone. Close other apps, restart Cellshot and try again.`,
     icon: 'file-alert-outline',
     severity: 'error',
-    choices: [{ id: 'close', label: 'Close' }],
   });
 
-export const showLostEntriesWarning = (): Promise<unknown> =>
-  showDialog({
+export const showLostEntriesWarning = (): Promise<void> =>
+  showAlert({
     title: "Some changes couldn't be recovered",
     message: 'Part of your unsaved work was damaged. The rest is here: check it before you save.',
     icon: 'alert-outline',
     severity: 'warning',
-    choices: [{ id: 'close', label: 'OK', variant: 'primary' }],
   });

@@ -3,6 +3,7 @@ import { recordRecentFile } from '@/actions/recentFiles/recordRecentFile';
 import { TaskCanceledError } from '@/helpers/task';
 import type { DocumentReference } from '@/services/documents';
 import type { Services } from '@/services/services';
+import { trackFetch } from '@/stores/documentFetch.store';
 import { useDraftsStore } from '@/stores/drafts.store';
 import { assertFileSize } from '@/workbook/fileErrors';
 import { LARGE_FILE_BYTES } from '@/workbook/limits';
@@ -54,7 +55,7 @@ export const openDocument = async (
 };
 
 export const pickAndOpenDocument = (services: Services): Promise<OpenOutcome> =>
-  services.documents.pickDocument().then(
+  trackFetch(services.documents.pickDocument()).then(
     (document) => document && openDocument(services, document),
     (error: unknown) => handleOpenError(services, error),
   );

@@ -3,6 +3,7 @@ import { waitForCapture } from '@/actions/photos/photoQueue';
 import type { DocumentReference } from '@/services/documents';
 import type { Services } from '@/services/services';
 import { useDialogStore } from '@/stores/dialog.store';
+import { trackFetch } from '@/stores/documentFetch.store';
 import { useDraftsStore } from '@/stores/drafts.store';
 import { useProgressStore } from '@/stores/progress.store';
 import { useStorageLockStore } from '@/stores/storageLock.store';
@@ -51,8 +52,7 @@ export const openIncomingUrl = (services: Services, url: string): Promise<OpenOu
 
   const { beginImport, endImport } = useStorageLockStore.getState();
   beginImport();
-  return services.documents
-    .importIncomingDocument(url)
+  return trackFetch(services.documents.importIncomingDocument(url))
     .then(openCopy, offerPicker)
     .finally(endImport);
 };

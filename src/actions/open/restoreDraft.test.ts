@@ -164,7 +164,7 @@ describe('continuing a draft', () => {
     await insertShots(device, 'B1', 1);
     device.files.set(getDraftKey('base.xlsx'), Buffer.from('damaged'));
 
-    const [outcome] = await Promise.all([restartAndContinue(), answerDialog('Close')]);
+    const [outcome] = await Promise.all([restartAndContinue(), answerDialog('OK')]);
 
     expect(outcome).toBeNull();
     expect(getLatestDraft().photoCount).toBe(1);
