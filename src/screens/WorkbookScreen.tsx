@@ -4,13 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { refreshStaleCells } from '@/actions/commands/refreshStaleCells';
 import { useLeaveGuard } from '@/components/save/useLeaveGuard';
+import { useIsLandscape } from '@/components/useIsLandscape';
 import { BottomBars } from '@/components/workbook/BottomBars';
 import { CellBar } from '@/components/workbook/CellBar';
 import { EditorListeners } from '@/components/workbook/EditorListeners';
 import { FindLayer } from '@/components/workbook/FindLayer';
 import { SheetStatus } from '@/components/workbook/SheetStatus';
 import { Toolbar } from '@/components/workbook/Toolbar';
-import { useIsLandscape } from '@/components/useIsLandscape';
 import { useSheetLoad } from '@/components/workbook/useSheetLoad';
 import { WorksheetView } from '@/components/workbook/WorksheetView';
 import { selectActiveSheet, useSession } from '@/stores/workbook.store';

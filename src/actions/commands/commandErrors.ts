@@ -39,21 +39,28 @@ export const COMMAND_ERROR_MESSAGES: Record<CommandErrorCode, string> = {
   sheetNameDuplicate: 'Another sheet already has that name.',
 };
 
+const UNEXPECTED_ERROR_MESSAGE =
+  "Cellshot couldn't do that to these cells. The rest of your work is safe.";
+
 export const getCommandErrorMessage = ({ code, example }: CommandError): string =>
   COMMAND_ERROR_MESSAGES[code] + (example ? ` Type it like ${example}.` : '');
 
-/** Returns the result of `runOperation`. After a `CommandError`, tells the user and returns null. */
+/**
+ * Returns the result of the pure `runOperation`, or null after a `CommandError`. It tells the user
+ * about every error, and rethrows any other kind, which is a defect.
+ */
 export const catchCommandError = <Result>(runOperation: () => Result): Result | null => {
   try {
     return runOperation();
   } catch (error) {
-    if (!(error instanceof CommandError)) throw error;
+    const isCommandError = error instanceof CommandError;
     void showAlert({
       title: 'Nothing was changed',
-      message: getCommandErrorMessage(error),
+      message: isCommandError ? getCommandErrorMessage(error) : UNEXPECTED_ERROR_MESSAGE,
       icon: 'alert-circle-outline',
       severity: 'warning',
     });
+    if (!isCommandError) throw error;
     return null;
   }
 };

@@ -10,6 +10,7 @@ import { isCachedValueStale } from '@/workbook/formulas/staleCells';
 
 import { undoCommand } from './history';
 import { refreshStaleCells } from './refreshStaleCells';
+import { runCommand } from './runCommand';
 
 const TOTAL_CELLS = { A1: 2, A2: { formula: 'A1*2', value: 4 } };
 
@@ -44,6 +45,15 @@ describe('runCommand', () => {
       title: 'Nothing was changed',
       message: 'A cell holds at most 32,767 characters.',
     });
+  });
+
+  it('reports an unexpected error before it rejects', async () => {
+    const { services } = await openForm();
+    const commandRun = runCommand(services, () => {
+      throw new TypeError('defect');
+    });
+    await expect(commandRun).rejects.toThrow('defect');
+    expect((await waitForDialog()).message).toContain('The rest of your work is safe.');
   });
 
   it('marks the dependent formulas as stale in the background', async () => {

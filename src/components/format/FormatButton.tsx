@@ -7,7 +7,7 @@ import { colors, MIN_TOUCH_TARGET_SIZE, radii } from '@/theme/tokens';
 
 import { Icon } from '../Icon';
 
-/** In a narrower window, all eight buttons fit only if the longest label overhangs its button. */
+/** In a narrower window, all eight buttons fit only with smaller labels that may overhang. */
 const MIN_REGULAR_WINDOW_WIDTH = 384;
 
 interface FormatButtonProps {
@@ -46,7 +46,7 @@ export const FormatButton = ({
         </View>
         <Text
           maxFontSizeMultiplier={1.5}
-          className={`text-center font-medium text-icon leading-[13px] ${isNarrow ? '-mx-2' : 'mx-0.5'}`}
+          className={`text-center font-medium leading-[13px] ${isNarrow ? '-mx-1 text-[10px]' : 'mx-0.5 text-icon'}`}
           style={{ color }}
         >
           {label.replace(' ', '\n')}

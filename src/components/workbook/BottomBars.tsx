@@ -6,10 +6,10 @@ import { selectIsTyping, useEditorStore } from '@/stores/editor.store';
 import type { Sheet } from '@/workbook/workbook';
 
 import { FormatBar } from '../format/FormatBar';
+import { useIsLandscape } from '../useIsLandscape';
 import { useKeyboardHeight } from '../useKeyboardHeight';
 import { SheetTabs } from './SheetTabs';
 import { TypingBar } from './TypingBar';
-import { useIsLandscape } from '../useIsLandscape';
 
 interface BottomBarsProps {
   /** Null while the active sheet shows no grid. */

@@ -7,10 +7,10 @@ import { useSession } from '@/stores/workbook.store';
 import type { Sheet } from '@/workbook/workbook';
 
 import { useServices } from '../ServicesContext';
+import { useIsLandscape } from '../useIsLandscape';
 import { CellBarInput } from './CellBarInput';
 import { getCellBarPlaceholder, getCellBarText } from './describeSelection';
 import { useInputFocus } from './useInputFocus';
-import { useIsLandscape } from '../useIsLandscape';
 import { useSelectedCell } from './useSelectedCell';
 
 interface CellContentFieldProps {

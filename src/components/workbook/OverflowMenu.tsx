@@ -14,8 +14,8 @@ import { useSession } from '@/stores/workbook.store';
 import { colors, radii } from '@/theme/tokens';
 
 import { useServices } from '../ServicesContext';
-import { MenuItem } from './MenuItem';
 import { useIsLandscape } from '../useIsLandscape';
+import { MenuItem } from './MenuItem';
 
 const MODAL_THEME = { colors: { backdrop: 'transparent' } };
 const TOOLBAR_THICKNESS = 56;

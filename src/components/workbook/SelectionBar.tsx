@@ -6,12 +6,12 @@ import { formatCount } from '@/helpers/formatCount';
 import { useSelectionStore } from '@/stores/selection.store';
 import type { IconName } from '@/theme/iconName';
 import { colors } from '@/theme/tokens';
-import { countPhotoTargets } from '@/workbook/photoTargets';
 import type { Sheet } from '@/workbook/workbook';
 
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { useInsertPhotos } from '../photos/useInsertPhotos';
+import { countSelectedAreas } from './describeSelection';
 import { FloatingCard } from './FloatingCard';
 
 /** Below this window width, or above this count, the Insert button has no room for its icon. */
@@ -53,7 +53,7 @@ interface SelectionBarProps {
 const SelectionBarContent = ({ sheet }: SelectionBarProps): ReactNode => {
   const insertPhotos = useInsertPhotos();
   const { width } = useWindowDimensions();
-  const targetCount = useSelectionStore(({ ranges }) => countPhotoTargets(sheet, ranges));
+  const targetCount = useSelectionStore(({ ranges }) => countSelectedAreas(sheet, ranges));
   const isAddingCells = useSelectionStore((state) => state.isAddingCells);
   const setAddingCells = useSelectionStore((state) => state.setAddingCells);
   if (targetCount === 0) return null;

@@ -5,10 +5,10 @@ import { useObstructionStore } from '@/stores/obstruction.store';
 import { useSelectionStore } from '@/stores/selection.store';
 import type { Sheet } from '@/workbook/workbook';
 
+import { useIsLandscape } from '../useIsLandscape';
 import { CellChoices } from './CellChoices';
 import { SelectionBar } from './SelectionBar';
 import { AnchorHint, CellNotices, SheetNotice } from './SelectionNotices';
-import { useIsLandscape } from '../useIsLandscape';
 import { useSelectedCell } from './useSelectedCell';
 
 interface SheetProps {
@@ -54,7 +54,9 @@ export const SelectionOverlay = ({ sheet, onHeightChange }: SelectionOverlayProp
     >
       <View
         style={[styles.stack, isLandscape && styles.rowDetails]}
-        onLayout={({ nativeEvent }) => setCellDetailsHeight(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) =>
+          setCellDetailsHeight(isLandscape ? 0 : nativeEvent.layout.height)
+        }
       >
         <CellDetails sheet={sheet} />
       </View>

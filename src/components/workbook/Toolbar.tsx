@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Text, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { undoCommand } from '@/actions/commands/history';
 import { commitCellInput } from '@/actions/editing/cellInput';
@@ -12,8 +13,8 @@ import { selectIsDirty, useSession } from '@/stores/workbook.store';
 import { IconButton } from '../IconButton';
 import { useInsertPhotos } from '../photos/useInsertPhotos';
 import { useServices } from '../ServicesContext';
-import { OverflowMenu } from './OverflowMenu';
 import { useIsLandscape } from '../useIsLandscape';
+import { OverflowMenu } from './OverflowMenu';
 
 const MAX_TITLE_FONT_SCALE = 1.4;
 
@@ -63,6 +64,7 @@ interface ToolbarProps {
 export const Toolbar = ({ hasCells }: ToolbarProps): ReactNode => {
   const services = useServices();
   const isRail = useIsLandscape();
+  const insets = useSafeAreaInsets();
   const insertPhotos = useInsertPhotos();
   const canUndo = useSession(({ history }) => history.undoSteps.length > 0);
   const isDragMode = useSelectionStore((state) => state.isDragMode);
@@ -81,6 +83,7 @@ export const Toolbar = ({ hasCells }: ToolbarProps): ReactNode => {
           ? 'max-h-[440px] w-14 flex-col justify-between py-1'
           : 'min-h-[52px] flex-row px-0.5 pt-1'
       }`}
+      style={{ marginBottom: isRail ? insets.bottom : 0 }}
     >
       <IconButton icon="arrow-left" label="Back" onPress={runAfterInput(() => router.back())} />
       {!isRail && <WorkbookTitle />}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { beginCellInput, commitCellInput } from '@/actions/editing/cellInput';
 import { selectIsTyping, useEditorStore } from '@/stores/editor.store';
+import { useObstructionStore } from '@/stores/obstruction.store';
 import type { Sheet } from '@/workbook/workbook';
 
 import { Grid } from '../grid/Grid';
@@ -19,6 +20,7 @@ interface WorksheetViewProps {
 export const WorksheetView = ({ sheet }: WorksheetViewProps): ReactNode => {
   const services = useServices();
   const isTyping = useEditorStore(selectIsTyping);
+  const isBottomSheetOpen = useObstructionStore((state) => state.bottomSheetHeight > 0);
   const [overlayHeight, setOverlayHeight] = useState(0);
 
   const startTyping = useCallback(() => void beginCellInput(services), [services]);
@@ -36,7 +38,9 @@ export const WorksheetView = ({ sheet }: WorksheetViewProps): ReactNode => {
         onPicturePress={openPhotoActions}
         onSelectedCellPress={startTyping}
       />
-      {!isTyping && <SelectionOverlay sheet={sheet} onHeightChange={setOverlayHeight} />}
+      {!isTyping && !isBottomSheetOpen && (
+        <SelectionOverlay sheet={sheet} onHeightChange={setOverlayHeight} />
+      )}
     </View>
   );
 };

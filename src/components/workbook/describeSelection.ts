@@ -1,5 +1,6 @@
 import { findSingleCell } from '@/actions/editing/selectedCell';
 import { formatCount } from '@/helpers/formatCount';
+import { memoizeByIdentity } from '@/helpers/memoizeByIdentity';
 import { getCellText } from '@/workbook/displayText';
 import { translateFormula } from '@/workbook/formulas/translateFormula';
 import { getEditText } from '@/workbook/input/editText';
@@ -11,6 +12,9 @@ import { type CellPosition, getFirstCell, type Range } from '@/workbook/range';
 import { formatCellReference, formatRangeReference } from '@/workbook/reference';
 import { getCell, getCellStyle } from '@/workbook/sheetCells';
 import { getCellSource, type Sheet, type Workbook } from '@/workbook/workbook';
+
+/** Memoized, because store selectors run several times for one selection of thousands of ranges. */
+export const countSelectedAreas = memoizeByIdentity(countPhotoTargets);
 
 /** Returns `B4` for a cell or merged area, `B4:C6` for a range, and `B4 +2` for three ranges. */
 export const formatSelectionReference = (sheet: Sheet, ranges: readonly Range[]): string => {
@@ -41,7 +45,7 @@ export const getCellBarPlaceholder = (sheet: Sheet, ranges: readonly Range[]): s
   const [range] = ranges;
   if (!range) return 'Tap a cell to select it';
   const position = findSingleCell(sheet, ranges);
-  if (!position) return `${formatCount(countPhotoTargets(sheet, ranges), 'cell')} selected`;
+  if (!position) return `${formatCount(countSelectedAreas(sheet, ranges), 'cell')} selected`;
   const hasPicture =
     getCell(sheet, position).content.mediaPath !== undefined ||
     findPicturesInArea(sheet, range).length > 0;

@@ -20,7 +20,7 @@ import type { HexColor } from '@/workbook/style';
 
 import { useCloseRoute } from './useCloseRoute';
 
-const HEX_ERROR_MESSAGE = 'Enter six characters, using 0 to 9 and A to F, such as FFF2CC.';
+const HEX_ERROR_MESSAGE = 'Enter six characters (0–9, A–F), such as FFF2CC.';
 
 /** Sets the fill color when the route's `target` parameter is `fill`, and else the font color. */
 export const ColorScreen = (): ReactNode => {

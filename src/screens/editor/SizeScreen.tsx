@@ -1,34 +1,25 @@
+import mapValues from 'lodash/mapValues';
 import { type ReactNode, useState } from 'react';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 
 import { resizeSelection } from '@/actions/editing/formatting';
 import { BottomSheetScreen } from '@/components/BottomSheetScreen';
 import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
 import { type LengthInput, LengthStepper, parseLength } from '@/components/format/LengthStepper';
+import { SizePresets } from '@/components/format/SizePresets';
 import { Heading } from '@/components/Heading';
 import { useServices } from '@/components/ServicesContext';
+import { useIsLandscape } from '@/components/useIsLandscape';
 import { formatSelectionReference } from '@/components/workbook/describeSelection';
 import { useSelectionStore } from '@/stores/selection.store';
 import { selectActiveSheet, useSession } from '@/stores/workbook.store';
-import {
-  getCellSizeLimits,
-  getSelectedCellSize,
-  PHOTO_CELL_SIZES,
-} from '@/workbook/commands/resizeCells';
+import { getCellSizeLimits, getSelectedCellSize } from '@/workbook/commands/resizeCells';
 import type { Size } from '@/workbook/drawing';
 import type { Range } from '@/workbook/range';
 import { formatColumnName } from '@/workbook/reference';
 import type { Sheet } from '@/workbook/workbook';
 
 import { useCloseRoute } from './useCloseRoute';
-
-const [SMALL_SIZE, MEDIUM_SIZE, LARGE_SIZE] = PHOTO_CELL_SIZES;
-const PRESETS = [
-  { label: 'Small', ...SMALL_SIZE },
-  { label: 'Medium', ...MEDIUM_SIZE },
-  { label: 'Large', ...LARGE_SIZE },
-];
 
 const FIELDS = [
   { dimension: 'width', label: 'Column width' },
@@ -49,6 +40,7 @@ const describeRowsAndColumns = (sheet: Sheet, ranges: readonly Range[]): string 
 export const SizeScreen = (): ReactNode => {
   const services = useServices();
   const closeRoute = useCloseRoute();
+  const isLandscape = useIsLandscape();
   const sheet = useSession(selectActiveSheet);
   const ranges = useSelectionStore((state) => state.ranges);
   // Only an edited dimension is applied, so that changing a width keeps automatic row heights.
@@ -84,26 +76,20 @@ export const SizeScreen = (): ReactNode => {
             onChangeText={(text) => setEditedTexts({ ...editedTexts, [dimension]: text })}
           />
         ))}
-        <View
-          role="radiogroup"
-          aria-label="Fit a photo"
-          className="flex-row flex-wrap items-center gap-x-2"
-        >
-          <Text className="grow font-regular text-caption text-textSecondary">Fit a photo</Text>
-          {PRESETS.map(({ label, width, height }) => (
-            <Chip
-              key={label}
-              label={label}
-              isSelected={
-                parseLength(getInput('width')) === width &&
-                parseLength(getInput('height')) === height
-              }
-              onPress={() => setEditedTexts({ width: String(width), height: String(height) })}
-            />
-          ))}
+        <View className={`gap-4 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
+          <SizePresets
+            width={parseLength(getInput('width'))}
+            height={parseLength(getInput('height'))}
+            onSelect={(size) => setEditedTexts(mapValues(size, String))}
+          />
+          <Button
+            variant="primary"
+            label="Apply"
+            isCompact={isLandscape}
+            onPress={() => void applySize()}
+          />
         </View>
       </View>
-      <Button variant="primary" label="Apply" onPress={() => void applySize()} />
     </BottomSheetScreen>
   );
 };
