@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import './browser.css';
+import './compatibilityClick';
 import './textInputState';
 
 import { registerApp } from '@/registerApp';

@@ -1,4 +1,4 @@
-import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
 
 import { ServicesContext } from '@/components/ServicesContext';
@@ -18,7 +18,8 @@ export const renderApp = async (device = createTestDevice()): Promise<TestDevice
 
 /** Waits for an enabled control with the accessible `name`, and presses it. */
 export const pressControl = async (name: string | RegExp, role = 'button'): Promise<void> => {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
 };
 
 /** Renders the app and opens `bytes` through the document picker, as `Downloads/report.xlsx`. */
