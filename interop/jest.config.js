@@ -1,0 +1,11 @@
+const { projects, testTimeout } = require('../jest.config');
+
+const { moduleNameMapper, transformIgnorePatterns } = projects[0];
+
+module.exports = {
+  rootDir: '..',
+  roots: ['<rootDir>/interop'],
+  moduleNameMapper,
+  transformIgnorePatterns,
+  testTimeout,
+};
