@@ -16,7 +16,7 @@ export const saveWorkbook = async (
       return bytes;
     },
     writeChunk: async (chunk) => {
-      chunks.push(chunk);
+      chunks.push(chunk.slice());
     },
   });
   return new Uint8Array(Buffer.concat(chunks));

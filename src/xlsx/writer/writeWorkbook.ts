@@ -36,7 +36,7 @@ interface WriteWorkbookOptions extends TaskOptions {
   activeSheetId: string;
   /** Called for one photo at a time, shortly before its bytes are written. */
   readPhoto: PhotoReader;
-  /** Receives about 1 MB at a time. The next call waits for this one. */
+  /** Receives about 1 MB at a time. `chunk` is valid only until the returned promise settles. */
   writeChunk: (chunk: Uint8Array) => Promise<void>;
 }
 

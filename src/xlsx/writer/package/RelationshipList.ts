@@ -8,7 +8,7 @@ import { buildXmlDocument, type XmlElement } from '../../xml/tree';
 import type { ZipPackage } from '../../zip/zipPackage';
 import type { TextMapper } from '../markup/elements';
 
-export interface RelationshipEntry extends Relationship {
+interface RelationshipEntry extends Relationship {
   element: XmlElement;
 }
 

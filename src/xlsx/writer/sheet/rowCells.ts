@@ -3,7 +3,7 @@ import { removeSpecialMarkup } from '../../xml/markup';
 import { getContent, replaceElements, withContent } from '../markup/elements';
 
 /** The text of a `row` element, taken apart. */
-export interface SplitRow {
+interface SplitRow {
   /** The row without its cells. */
   emptyRowXml: string;
   /** The text of each `c` element, by column index. */
