@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import './browser.css';
 import './compatibilityClick';
+import './inputFocus';
 import './textInputState';
 
 import { registerApp } from '@/registerApp';

@@ -13,10 +13,12 @@ const MARGIN = 20;
 interface DialogCardProps extends PropsWithChildren {
   /** Called for a tap on the scrim and for Android's back button. Absent when neither closes it. */
   onDismiss?: () => void;
+  /** The dialog's buttons, which stay visible while `children` scroll. */
+  footer?: ReactNode;
 }
 
 /** A centered dialog, shown while it is mounted. It stays above the keyboard and scrolls. */
-export const DialogCard = ({ onDismiss, children }: DialogCardProps): ReactNode => {
+export const DialogCard = ({ onDismiss, footer, children }: DialogCardProps): ReactNode => {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const keyboardOverlap = Math.max(useKeyboardHeight() - insets.bottom, 0);
@@ -35,9 +37,13 @@ export const DialogCard = ({ onDismiss, children }: DialogCardProps): ReactNode 
         style={[styles.dialog, bounds]}
       >
         <View role="dialog" aria-modal style={styles.content}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3.5 p-6">
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="gap-3.5 px-6 pt-6"
+          >
             {children}
           </ScrollView>
+          {footer && <View className="px-6 pt-4">{footer}</View>}
         </View>
       </Dialog>
     </Portal>
@@ -55,5 +61,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   // Paper gives a dialog's first child a top margin.
-  content: { marginTop: 0, flexShrink: 1 },
+  content: { marginTop: 0, flexShrink: 1, paddingBottom: 24 },
 });

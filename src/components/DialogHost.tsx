@@ -19,18 +19,19 @@ export const DialogHost = (): ReactNode => {
   const buttons = dialog.choices.map(({ id, label, variant }) => (
     <Button key={id} label={label} variant={variant} onPress={() => closeDialog(id)} />
   ));
+  const footer =
+    buttons.length > 2 ? (
+      <View className="gap-2.5">{buttons}</View>
+    ) : (
+      <ButtonRow>{buttons}</ButtonRow>
+    );
   return (
-    <DialogCard onDismiss={() => closeDialog(null)}>
+    <DialogCard footer={footer} onDismiss={() => closeDialog(null)}>
       {dialog.icon && (
         <Icon name={dialog.icon} size={36} color={colors[dialog.severity ?? 'accent']} />
       )}
       <Heading title={dialog.title} />
       <Text className="mb-1.5 font-regular text-body text-textSecondary">{dialog.message}</Text>
-      {buttons.length > 2 ? (
-        <View className="gap-2.5">{buttons}</View>
-      ) : (
-        <ButtonRow>{buttons}</ButtonRow>
-      )}
     </DialogCard>
   );
 };
