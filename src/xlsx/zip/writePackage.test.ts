@@ -38,7 +38,7 @@ const writeArchive = async (
   const chunks: Uint8Array[] = [];
   await writePackage(source, parts, {
     ...options,
-    writeChunk: async (chunk) => void chunks.push(chunk),
+    writeChunk: async (chunk) => void chunks.push(chunk.slice()),
   });
   return Buffer.concat(chunks);
 };

@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy';
 
 import type { TaskOptions } from '@/helpers/task';
 
-import { ChunkBuffer } from './chunkBuffer';
+import { ChunkWriter, concatenateBytes } from './chunks';
 import { consumeStream, loadEntries, type ZipEntry, type ZipStream } from './entries';
 import type { ZipPackage } from './zipPackage';
 
@@ -31,7 +31,7 @@ interface StoredPart {
 export type OutputPart = CopiedPart | DeflatedPart | StoredPart;
 
 interface WritePackageOptions extends TaskOptions {
-  /** Receives about 1 MB at a time, and owns each chunk. The next call waits for this one. */
+  /** Receives up to 1 MB at a time. `chunk` is overwritten once the returned promise resolves. */
   writeChunk: (chunk: Uint8Array) => Promise<void>;
 }
 
@@ -56,13 +56,13 @@ const deflateBytes = async (bytes: Uint8Array, options: TaskOptions): Promise<Zi
     compression: 'DEFLATE',
     compressionOptions: { level: 1 },
   });
-  const buffer = new ChunkBuffer();
+  const chunks: Uint8Array[] = [];
   const appendChunk = (chunk: Uint8Array, { percent }: JSZip.JSZipMetadata): void => {
-    buffer.append(chunk);
+    chunks.push(chunk);
     options.onProgress?.(percent / 100);
   };
   await consumeStream(stream, appendChunk, options.signal);
-  const [entry] = await loadEntries(buffer.takeBytes());
+  const [entry] = await loadEntries(concatenateBytes(chunks));
   if (!entry) throw new Error('the generated archive has no entry');
   return entry;
 };
@@ -120,18 +120,16 @@ export const writePackage = async (
   const onDeflate = (deflatedSize: number): void => reportCost(deflatedSize * DEFLATE_COST);
   const { stream, pendingReads } = await createOutputStream(source, parts, onDeflate, signal);
 
-  const buffer = new ChunkBuffer();
+  const writer = new ChunkWriter((chunk) => {
+    reportCost(completedCost + chunk.length);
+    return writeChunk(chunk);
+  });
   let lastReadPath = await readNextPart(pendingReads);
   const writePiece = async (piece: Uint8Array, metadata: JSZip.JSZipMetadata): Promise<void> => {
-    if (buffer.isFull) {
-      const chunk = buffer.takeBytes();
-      reportCost(completedCost + chunk.length);
-      await writeChunk(chunk);
-    }
-    buffer.append(piece);
+    await writer.writeBytes(piece);
     if (metadata.currentFile === lastReadPath) lastReadPath = await readNextPart(pendingReads);
   };
   await consumeStream(stream, writePiece, signal);
-  await writeChunk(buffer.takeBytes());
+  await writer.flush();
   reportCost(totalCost);
 };
