@@ -12,7 +12,7 @@ interface PhotoPlaceholderProps {
 export const PhotoPlaceholder = ({ hasFailed }: PhotoPlaceholderProps): ReactNode => (
   <View aria-hidden className="absolute inset-0 items-center justify-center">
     {hasFailed ? (
-      <Icon name="image-broken-variant" color={colors.warning} />
+      <Icon name="image-broken-variant" color={colors.error} />
     ) : (
       <ActivityIndicator color={colors.textSecondary} />
     )}

@@ -15,6 +15,7 @@ import { STEP_ROUTES } from './stepRoutes';
 export const useQueueStep = (
   step: PhotoQueueStep,
   onLeaveRequest: () => void,
+  dismissDelayMs = 0,
 ): PhotoQueue | null => {
   const queue = usePhotoQueueStore((state) => state.queue);
   const [shownQueue, setShownQueue] = useState(queue);
@@ -23,9 +24,13 @@ export const useQueueStep = (
 
   usePreventRemove(queueStep === step, onLeaveRequest);
   useEffect(() => {
-    if (!queueStep) router.dismissTo('/workbook');
-    else if (queueStep !== step) router.replace(STEP_ROUTES[queueStep]);
+    if (queueStep && queueStep !== step) router.replace(STEP_ROUTES[queueStep]);
   }, [queueStep, step]);
+  useEffect(() => {
+    if (queueStep) return undefined;
+    const timer = setTimeout(() => router.dismissTo('/workbook'), dismissDelayMs);
+    return () => clearTimeout(timer);
+  }, [queueStep, dismissDelayMs]);
 
   return shownQueue;
 };

@@ -72,7 +72,7 @@ export const PhotoBrowser = ({
               />
             )}
           />
-          {isKeyboardClosed && (
+          {isKeyboardClosed && (isSwapping || photo.rendition) && (
             <View className="min-h-[60px] justify-center px-4 pb-3 pt-1">
               {isSwapping ? (
                 <Text aria-live="polite" className="text-center font-medium text-body text-accent">

@@ -26,7 +26,6 @@ export const RotateButtons = ({ photo }: RotateButtonsProps): ReactNode => {
           label={label}
           icon={icon}
           isCompact
-          disabled={!photo.rendition}
           onPress={() => void rotateQueuedPhoto(services, photo, degrees)}
           style={{ flexShrink: 1 }}
         />
