@@ -4,6 +4,7 @@ import { localeService } from '@/services/locale.service';
 import type { Services } from '@/services/services';
 
 import { pickFile, readSampleFile, subscribeToIncomingUrls } from './browserDocumentInputs';
+import { addBrowserThumbnailDecoding } from './browserThumbnailDecoding';
 import { addBrowserWhiteBackground } from './browserWhiteBackground';
 import { fakeCameraService } from './fakeCameraService';
 import { createFakeDocumentSourceService } from './fakeDocumentSourceService';
@@ -33,7 +34,7 @@ export const createBrowserServices = (): Services => {
     sharing: { shareWorkbook: downloadFile },
     camera: fakeCameraService,
     gallery: galleryService,
-    images: addBrowserWhiteBackground(imageService),
+    images: addBrowserWhiteBackground(addBrowserThumbnailDecoding(imageService)),
     haptics: { playFeedback: () => undefined },
     locale: localeService,
   };

@@ -60,8 +60,9 @@ export const appendChunks = (file: File, bytes: Uint8Array): void => {
   const handle = file.open(FileMode.Append);
   try {
     for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-      // `slice` copies, so native code receives an array that covers the whole of its buffer.
-      handle.writeBytes(bytes.slice(offset, offset + CHUNK_BYTES));
+      const chunk = bytes.subarray(offset, offset + CHUNK_BYTES);
+      // Native code receives only arrays that cover the whole of their buffer.
+      handle.writeBytes(chunk.length === chunk.buffer.byteLength ? chunk : chunk.slice());
     }
   } finally {
     handle.close();

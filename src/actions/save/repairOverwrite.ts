@@ -3,7 +3,7 @@ import { runWithProgress } from '@/actions/runWithProgress';
 import { TaskCanceledError, type TaskOptions } from '@/helpers/task';
 import { isStorageFullError } from '@/services/fileErrors';
 import type { Services } from '@/services/services';
-import { showDialog } from '@/stores/dialog.store';
+import { showAlert, showDialog } from '@/stores/dialog.store';
 import { type PendingOverwrite, useSaveRecoveryStore } from '@/stores/saveRecovery.store';
 import { runExclusively } from '@/stores/storageLock.store';
 import { showToast } from '@/stores/toast.store';
@@ -90,12 +90,11 @@ const showRepairError = (error: unknown, fileName: string): void => {
   const advice = isStorageFullError(error)
     ? 'Free up some space on your phone'
     : "Check that its folder is available and isn't read-only";
-  void showDialog({
+  void showAlert({
     title: `${fileName} couldn't be written`,
     message: `Cellshot still has the original and the new version. ${advice}, then try again.`,
     icon: 'file-alert-outline',
     severity: 'error',
-    choices: [{ id: 'close', label: 'Close' }],
   });
 };
 

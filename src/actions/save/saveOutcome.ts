@@ -11,6 +11,7 @@ export type SaveErrorCode =
   | 'overwriteFailed'
   | 'restoreFailed'
   | 'directoryUnwritable'
+  | 'unreadablePart'
   | 'stagingFailed'
   | 'storageFull';
 

@@ -4,7 +4,7 @@ import type { DocumentReference } from '@/services/documents';
 import { isStorageFullError } from '@/services/fileErrors';
 import type { Services } from '@/services/services';
 import { CACHE_PATH_PREFIX } from '@/services/storage';
-import { showDialog } from '@/stores/dialog.store';
+import { showAlert } from '@/stores/dialog.store';
 import { useSaveStore } from '@/stores/save.store';
 
 import { sanitizeFileName } from './fileName';
@@ -16,12 +16,11 @@ const showShareError = (error: unknown, fileName: string): void => {
   const advice = isStorageFullError(error)
     ? 'Sharing needs room for a copy. Free up some space, then try again.'
     : 'Try again, or share it from your files app.';
-  void showDialog({
+  void showAlert({
     title: `${fileName} couldn't be shared`,
     message: `The file hasn't been changed. ${advice}`,
     icon: 'share-off-outline',
     severity: 'error',
-    choices: [{ id: 'close', label: 'Close' }],
   });
 };
 

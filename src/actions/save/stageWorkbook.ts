@@ -2,6 +2,7 @@ import { getPhotoPath } from '@/actions/storagePaths';
 import type { TaskOptions } from '@/helpers/task';
 import type { Services } from '@/services/services';
 import type { Session } from '@/stores/workbook.store';
+import { FileLimitError, UnsupportedFileError } from '@/workbook/fileErrors';
 import { writeWorkbook } from '@/xlsx/writer/writeWorkbook';
 
 import { classifyError } from './saveOutcome';
@@ -40,6 +41,7 @@ export const stageWorkbook = async (
     }
     return { saveId, path, hash: await storage.computeHash(path), sizeBytes, staleFormulaCount };
   } catch (error) {
-    throw classifyError(error, 'stagingFailed');
+    const isUnreadable = error instanceof UnsupportedFileError || error instanceof FileLimitError;
+    throw classifyError(error, isUnreadable ? 'unreadablePart' : 'stagingFailed');
   }
 };

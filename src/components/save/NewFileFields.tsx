@@ -52,9 +52,12 @@ interface NewFileFieldsProps {
 
 /** The name and the destination for Save as new. */
 export const NewFileFields = ({ form }: NewFileFieldsProps): ReactNode => {
+  // `form` reaches a dialog's portal one render late, which would move the caret while typing.
+  const [text, setText] = useState(form.nameInput);
   const availableName = form.error?.availableName;
   const nameError = availableName ? 'nameTaken' : findFileNameError(form.nameInput);
   const changeName = (nameInput: string): void => {
+    setText(nameInput);
     form.setNameInput(nameInput);
     form.clearNameTakenError();
   };
@@ -63,7 +66,7 @@ export const NewFileFields = ({ form }: NewFileFieldsProps): ReactNode => {
     <View className="gap-2">
       <TextField
         label="File name"
-        value={form.nameInput}
+        value={text}
         isInvalid={nameError !== null}
         autoCapitalize="none"
         returnKeyType="done"

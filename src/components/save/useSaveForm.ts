@@ -6,10 +6,14 @@ import { saveAsNew } from '@/actions/save/saveAsNew';
 import type { SavedFile, SaveError, SaveErrorCode } from '@/actions/save/saveOutcome';
 import { useServices } from '@/components/ServicesContext';
 import { useSaveStore } from '@/stores/save.store';
-import { type Session, useSession } from '@/stores/workbook.store';
+import type { Session } from '@/stores/workbook.store';
 
 /** Save as new would fail in the same way, so a failed overwrite does not fall back to it. */
-const DESTINATION_INDEPENDENT_CODES: SaveErrorCode[] = ['storageFull', 'stagingFailed'];
+const DESTINATION_INDEPENDENT_CODES: SaveErrorCode[] = [
+  'storageFull',
+  'stagingFailed',
+  'unreadablePart',
+];
 
 type SaveMode = 'overwrite' | 'new';
 
@@ -29,14 +33,13 @@ export interface SaveFormState {
 }
 
 /** Save as new is preselected until the first save, so that a blank form stays blank. */
-const selectInitialMode = ({ hasBeenSaved, saveTarget }: Session): SaveMode =>
+const getInitialMode = ({ hasBeenSaved, saveTarget }: Session): SaveMode =>
   hasBeenSaved && canOverwrite(saveTarget) ? 'overwrite' : 'new';
 
-export const useSaveForm = (): SaveFormState => {
+export const useSaveForm = (session: Session): SaveFormState => {
   const services = useServices();
-  const originalName = useSession((session) => session.saveTarget.displayName);
-  const [mode, setMode] = useState(useSession(selectInitialMode));
-  const [nameInput, setNameInput] = useState(getDefaultFileName(originalName));
+  const [mode, setMode] = useState(getInitialMode(session));
+  const [nameInput, setNameInput] = useState(getDefaultFileName(session.saveTarget.displayName));
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [error, setError] = useState<SaveError | null>(null);
   const [savedFile, setSavedFile] = useState<SavedFile | null>(null);

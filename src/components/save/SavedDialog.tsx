@@ -5,22 +5,35 @@ import type { SavedFile } from '@/actions/save/saveOutcome';
 import { shareDocument } from '@/actions/save/shareDocument';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
+import { DialogCard } from '@/components/DialogCard';
 import { Icon } from '@/components/Icon';
 import { useServices } from '@/components/ServicesContext';
 import { formatCount } from '@/helpers/formatCount';
 import { formatFileSize } from '@/helpers/formatFileSize';
 import { colors } from '@/theme/tokens';
 
-interface SavedSummaryProps {
+interface SavedDialogProps {
   savedFile: SavedFile;
   onDone: () => void;
 }
 
-export const SavedSummary = ({ savedFile, onDone }: SavedSummaryProps): ReactNode => {
+export const SavedDialog = ({ savedFile, onDone }: SavedDialogProps): ReactNode => {
   const services = useServices();
   const { document, directoryName, staleFormulaCount } = savedFile;
+  const buttons = (
+    <ButtonRow>
+      <Button label="Done" onPress={onDone} />
+      <Button
+        label="Share"
+        icon="share-variant"
+        variant="primary"
+        onPress={() => void shareDocument(services, document)}
+      />
+    </ButtonRow>
+  );
+
   return (
-    <>
+    <DialogCard onDismiss={onDone} footer={buttons}>
       <View className="size-[60px] items-center justify-center self-center rounded-full bg-accentContainer">
         <Icon name="check" size={34} color={colors.accent} />
       </View>
@@ -41,15 +54,6 @@ export const SavedSummary = ({ savedFile, onDone }: SavedSummaryProps): ReactNod
           </Text>
         </View>
       )}
-      <ButtonRow>
-        <Button label="Done" onPress={onDone} />
-        <Button
-          label="Share"
-          icon="share-variant"
-          variant="primary"
-          onPress={() => void shareDocument(services, document)}
-        />
-      </ButtonRow>
-    </>
+    </DialogCard>
   );
 };

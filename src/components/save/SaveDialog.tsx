@@ -1,15 +1,16 @@
 import sumBy from 'lodash/sumBy';
 import { type ReactNode, useMemo } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { canOverwrite } from '@/actions/save/overwriteOriginal';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
+import { DialogCard } from '@/components/DialogCard';
 import { Heading } from '@/components/Heading';
 import { RadioCard } from '@/components/RadioCard';
 import { formatCount } from '@/helpers/formatCount';
 import { formatFileSize } from '@/helpers/formatFileSize';
-import { useSession } from '@/stores/workbook.store';
+import type { Session } from '@/stores/workbook.store';
 import { countPhotos, estimateFileSize } from '@/workbook/fileSize';
 import type { Workbook } from '@/workbook/workbook';
 
@@ -25,19 +26,27 @@ const describeContent = (workbook: Workbook): string => {
   return photoCount > 0 ? `${formatCount(photoCount, 'photo')} · about ${size}` : `About ${size}`;
 };
 
-interface SaveFormProps {
+interface SaveDialogProps {
+  session: Session;
   form: SaveFormState;
   onCancel: () => void;
 }
 
-export const SaveForm = ({ form, onCancel }: SaveFormProps): ReactNode => {
-  const workbook = useSession((session) => session.workbook);
-  const saveTarget = useSession((session) => session.saveTarget);
+export const SaveDialog = ({ session, form, onCancel }: SaveDialogProps): ReactNode => {
+  const { workbook, saveTarget } = session;
   const subtitle = useMemo(() => describeContent(workbook), [workbook]);
   const { mode, error } = form;
+  const dismiss = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onCancel());
+
+  const buttons = (
+    <ButtonRow>
+      <Button label="Cancel" onPress={onCancel} />
+      <Button label="Save" variant="primary" disabled={!form.canSubmit} onPress={form.submit} />
+    </ButtonRow>
+  );
 
   return (
-    <>
+    <DialogCard onDismiss={dismiss} footer={buttons}>
       <Heading title="Save" subtitle={subtitle} />
       {error && error.code !== 'nameTaken' && <SaveNotice code={error.code} />}
       <View role="radiogroup" className="gap-2.5">
@@ -56,10 +65,6 @@ export const SaveForm = ({ form, onCancel }: SaveFormProps): ReactNode => {
         />
       </View>
       {mode === 'new' && <NewFileFields form={form} />}
-      <ButtonRow>
-        <Button label="Cancel" onPress={onCancel} />
-        <Button label="Save" variant="primary" disabled={!form.canSubmit} onPress={form.submit} />
-      </ButtonRow>
-    </>
+    </DialogCard>
   );
 };
