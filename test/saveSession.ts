@@ -1,25 +1,15 @@
-import { runCommand } from '@/actions/commands/runCommand';
 import type { SaveOutcome } from '@/actions/save/saveOutcome';
-import type { Services } from '@/services/services';
 import { useDialogStore } from '@/stores/dialog.store';
-import { setCellValue } from '@/workbook/commands/setCellValue';
 
 import { buildXlsx } from './buildXlsx';
 import { openTestSession } from './session';
+import { enterValue } from './sessionEdits';
 import { createTestDevice, type TestDevice } from './testDevice';
-import { parseCell } from './workbooks';
 
 export const ORIGINAL_URI = 'Downloads/report.xlsx';
 
 export const buildOriginal = (): Promise<Uint8Array> =>
   buildXlsx({ sheets: [{ cells: { A1: 'Original' } }] });
-
-export const setCellText = (
-  services: Services,
-  reference: string,
-  text: string,
-): Promise<boolean> =>
-  runCommand(services, (sheet) => setCellValue(sheet, parseCell(reference), text));
 
 /** Opens `ORIGINAL_URI` and changes its A1 from "Original" to "Edited". */
 export const openEditedSession = async (
@@ -29,7 +19,7 @@ export const openEditedSession = async (
   const device = createTestDevice();
   device.faults.documentAccess = faults.documentAccess;
   await openTestSession(originalBytes, device);
-  await setCellText(device.services, 'A1', 'Edited');
+  await enterValue(device, 'A1', 'Edited');
   Object.assign(device.faults, faults);
   return { ...device, originalBytes };
 };
@@ -37,9 +27,6 @@ export const openEditedSession = async (
 /** Returns `saved`, `canceled` or the code of the error. */
 export const getOutcomeCode = (outcome: SaveOutcome): string =>
   outcome.status === 'failed' ? outcome.error.code : outcome.status;
-
-export const listKeys = ({ files }: Pick<TestDevice, 'files'>, prefix: string): string[] =>
-  [...files.keys()].filter((key) => key.startsWith(prefix));
 
 let stopAnsweringDialogs: (() => void) | undefined;
 

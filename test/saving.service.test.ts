@@ -20,7 +20,8 @@ import { getActiveSheet, getSession } from '@/stores/workbook.store';
 import { getCellText } from '@/workbook/displayText';
 
 import { readSavedText } from './savedText';
-import { answerDialogs, buildOriginal, getOutcomeCode, setCellText } from './saveSession';
+import { answerDialogs, buildOriginal, getOutcomeCode } from './saveSession';
+import { enterValue } from './sessionEdits';
 import { createTestDevice } from './testDevice';
 import { parseCell } from './workbooks';
 
@@ -68,7 +69,7 @@ beforeEach(async () => {
   fakeFileSystem.writeUserFile(ORIGINAL_PATH, await buildOriginal());
   fakeFileSystem.queuePickedFile(ORIGINAL_PATH);
   await openPickedFile(services);
-  await setCellText(services, 'A1', 'Edited');
+  await enterValue({ services }, 'A1', 'Edited');
 });
 
 describe('Overwrite through the phone services', () => {
@@ -78,10 +79,10 @@ describe('Overwrite through the phone services', () => {
   });
 
   it('shortens the file', async () => {
-    await setCellText(services, 'A1', Array.from({ length: 2000 }, (_, index) => index).join());
+    await enterValue({ services }, 'A1', Array.from({ length: 2000 }, (_, index) => index).join());
     await overwrite();
     const longerSize = getSession().saveTarget.sizeBytes;
-    await setCellText(services, 'A1', 'Short');
+    await enterValue({ services }, 'A1', 'Short');
 
     expect(await overwrite()).toBe('saved');
     expect(fakeFileSystem.readUserFile(ORIGINAL_PATH)?.length).toBeLessThan(longerSize);
@@ -112,7 +113,7 @@ describe('Overwrite through the phone services', () => {
 
   it('fails after a lost grant and keeps the file', async () => {
     await overwrite();
-    await setCellText(services, 'A1', 'Edited again');
+    await enterValue({ services }, 'A1', 'Edited again');
     fakeFileSystem.revokeGrants();
 
     expect(await overwrite()).toMatch(/^original(Inaccessible|Missing)$/);
@@ -171,7 +172,7 @@ describe('Save as new through the phone services', () => {
 
   it('overwrites the new file without asking for its directory again', async () => {
     await saveToPickedDirectory();
-    await setCellText(services, 'A1', 'Edited again');
+    await enterValue({ services }, 'A1', 'Edited again');
     answerDialogs();
 
     await overwriteOriginal(services);

@@ -2,21 +2,22 @@ import { readFile } from 'node:fs/promises';
 
 import type { Locator, Page } from '@playwright/test';
 
+import { getControl } from './workbook';
+
 export const getDialogButton = (page: Page, name: string): Locator =>
   page.getByRole('dialog').getByRole('button', { name, exact: true });
 
 export const openSaveDialog = async (page: Page): Promise<void> => {
-  await page.getByRole('button', { name: 'Save', exact: true }).tap();
+  await getControl(page, 'Save').tap();
   await page.getByRole('radio', { name: 'Save as new' }).waitFor();
 };
 
 /** Taps Share, which the dev entry point turns into a download. */
 export const downloadSharedFile = async (
   page: Page,
-  shareControl = getDialogButton(page, 'Share'),
 ): Promise<{ fileName: string; bytes: Buffer }> => {
   const downloadPromise = page.waitForEvent('download');
-  await shareControl.tap();
+  await getControl(page, 'Share').tap();
   const download = await downloadPromise;
   return { fileName: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 };

@@ -1,13 +1,7 @@
 import { readSavedText } from '@test/savedText';
-import {
-  answerDialogs,
-  getOutcomeCode,
-  listKeys,
-  openEditedSession,
-  ORIGINAL_URI,
-  setCellText,
-} from '@test/saveSession';
+import { answerDialogs, getOutcomeCode, openEditedSession, ORIGINAL_URI } from '@test/saveSession';
 import { continueLatestDraft, restartApp } from '@test/session';
+import { enterValue, listFileKeys } from '@test/sessionEdits';
 
 import { undoCommand } from '@/actions/commands/history';
 import { useProgressStore } from '@/stores/progress.store';
@@ -29,19 +23,19 @@ describe('overwriteOriginal', () => {
 
     await overwriteOriginal(device.services);
 
-    expect(listKeys(device, 'storage/saves/')).toEqual([]);
+    expect(listFileKeys(device, 'storage/saves/')).toEqual([]);
   });
 
   it('has exactly the edits on screen after save, undo, restart, Continue and two overwrites', async () => {
     const firstRun = await openEditedSession();
-    await setCellText(firstRun.services, 'A2', 'Undone');
+    await enterValue(firstRun, 'A2', 'Undone');
     await overwriteOriginal(firstRun.services);
     await undoCommand(firstRun.services);
     const device = await restartApp(firstRun);
     await continueLatestDraft(device);
 
     await overwriteOriginal(device.services);
-    await setCellText(device.services, 'A3', 'Added');
+    await enterValue(device, 'A3', 'Added');
     await overwriteOriginal(device.services);
 
     const bytes = device.files.get(ORIGINAL_URI);
@@ -113,7 +107,7 @@ describe('overwriteOriginal', () => {
     await overwriteOriginal(device.services);
 
     expect(await readSavedText(device.files.get(ORIGINAL_URI))).toBe('Edited');
-    expect(listKeys(device, 'storage/saves/')).toEqual([]);
+    expect(listFileKeys(device, 'storage/saves/')).toEqual([]);
   });
 
   it('cannot be canceled while the original is being written', async () => {
@@ -135,7 +129,7 @@ describe('overwriteOriginal after a picker that returns a copy', () => {
     const dialogTitles = answerDialogs('Choose folder');
 
     await overwriteOriginal(services);
-    await setCellText(services, 'A1', 'Edited again');
+    await enterValue({ services }, 'A1', 'Edited again');
     await overwriteOriginal(services);
 
     expect(dialogTitles).toEqual(["Choose the original's folder"]);

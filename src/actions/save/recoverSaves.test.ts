@@ -1,12 +1,7 @@
 import { readSavedText } from '@test/savedText';
-import {
-  answerDialogs,
-  getOutcomeCode,
-  listKeys,
-  openEditedSession,
-  ORIGINAL_URI,
-} from '@test/saveSession';
+import { answerDialogs, getOutcomeCode, openEditedSession, ORIGINAL_URI } from '@test/saveSession';
 import { continueLatestDraft, restartApp } from '@test/session';
+import { listFileKeys } from '@test/sessionEdits';
 import type { TestDevice } from '@test/testDevice';
 
 import { useSaveRecoveryStore } from '@/stores/saveRecovery.store';
@@ -46,13 +41,13 @@ describe('recoverSaves', () => {
   it.each(['PK old', 'PK new'])('deletes the backup when the file is "%s"', async (targetText) => {
     const device = await restartAfterCrash(VERSION_1_OVERWRITE_RECORD, targetText);
 
-    expect(listKeys(device, 'storage/')).toEqual([]);
+    expect(listFileKeys(device, 'storage/')).toEqual([]);
   });
 
   it('deletes the files of a save whose record is torn', async () => {
     const device = await restartAfterCrash('{"version":1,"rec', 'PK old');
 
-    expect(listKeys(device, 'storage/')).toEqual([]);
+    expect(listFileKeys(device, 'storage/')).toEqual([]);
   });
 
   it('keeps the backup of a record from a newer release', async () => {

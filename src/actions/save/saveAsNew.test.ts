@@ -1,15 +1,14 @@
+import { buildXlsx } from '@test/buildXlsx';
 import { readSavedText } from '@test/savedText';
-import {
-  getOutcomeCode,
-  listKeys,
-  openEditedSession,
-  ORIGINAL_URI,
-  setCellText,
-} from '@test/saveSession';
+import { getOutcomeCode, openEditedSession, ORIGINAL_URI } from '@test/saveSession';
+import { openTestSession } from '@test/session';
+import { enterValue, listFileKeys } from '@test/sessionEdits';
 
+import { runCommand } from '@/actions/commands/runCommand';
 import { useProgressStore } from '@/stores/progress.store';
 import { useRecentFilesStore } from '@/stores/recentFiles.store';
 import { getSession, selectIsDirty } from '@/stores/workbook.store';
+import { renameSheet } from '@/workbook/commands/sheets';
 
 import { overwriteOriginal } from './overwriteOriginal';
 import { saveAsNew } from './saveAsNew';
@@ -43,7 +42,7 @@ describe('saveAsNew', () => {
   it('makes the new file the target of the next overwrite', async () => {
     const { services, files, originalBytes } = await openEditedSession();
     await saveAsNew(services, 'r1');
-    await setCellText(services, 'A1', 'Edited again');
+    await enterValue({ services }, 'A1', 'Edited again');
 
     await overwriteOriginal(services);
 
@@ -82,7 +81,7 @@ describe('saveAsNew', () => {
 
     await saveAsNew(device.services, 'r1');
 
-    expect(listKeys(device, 'storage/saves/')).toEqual([]);
+    expect(listFileKeys(device, 'storage/saves/')).toEqual([]);
   });
 
   it('ignores a second call during a save', async () => {
@@ -95,7 +94,7 @@ describe('saveAsNew', () => {
 
   it('leaves an edit that is made during the save unsaved', async () => {
     const { services, files } = await openEditedSession();
-    subscribeToPhase('Writing the file', () => void setCellText(services, 'A1', 'Late'));
+    subscribeToPhase('Writing the file', () => void enterValue({ services }, 'A1', 'Late'));
 
     await saveAsNew(services, 'r1');
 
@@ -110,7 +109,7 @@ describe('saveAsNew', () => {
     );
 
     expect(getOutcomeCode(await saveAsNew(device.services, 'r1'))).toBe('canceled');
-    expect(listKeys(device, 'Documents/')).toEqual([]);
+    expect(listFileKeys(device, 'Documents/')).toEqual([]);
   });
 
   it('reports full storage and stays unsaved', async () => {
@@ -120,11 +119,20 @@ describe('saveAsNew', () => {
     expect(selectIsDirty(getSession())).toBe(true);
   });
 
+  it('reports a damaged sheet that a rename has to update', async () => {
+    const sheets = [{ name: 'Site' }, { name: 'Damaged' }];
+    const parts = { 'xl/worksheets/sheet2.xml': '<worksheet><sheetData><row><c><f>Site!A1' };
+    const { services } = await openTestSession(await buildXlsx({ sheets, parts }));
+    await runCommand(services, (sheet, workbook) => renameSheet(workbook, sheet.id, 'Yard'));
+
+    expect(getOutcomeCode(await saveAsNew(services, 'r1'))).toBe('unreadablePart');
+  });
+
   it('deletes a new file that does not read back the same', async () => {
     const device = await openEditedSession();
     jest.spyOn(device.services.documents, 'writeFromStorage').mockResolvedValue();
 
     expect(getOutcomeCode(await saveAsNew(device.services, 'r1'))).toBe('directoryUnwritable');
-    expect(listKeys(device, 'Documents/')).toEqual([]);
+    expect(listFileKeys(device, 'Documents/')).toEqual([]);
   });
 });

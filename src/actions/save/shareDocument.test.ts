@@ -1,5 +1,6 @@
-import { answerDialogs, listKeys } from '@test/saveSession';
+import { answerDialogs } from '@test/saveSession';
 import { restartApp } from '@test/session';
+import { listFileKeys } from '@test/sessionEdits';
 import { createTestDevice, type TestDevice } from '@test/testDevice';
 
 import type { DocumentReference } from '@/services/documents';
@@ -51,6 +52,6 @@ describe('shareDocument', () => {
 
     await restartApp(device);
 
-    expect(listKeys(device, 'storage/')).toEqual([]);
+    expect(listFileKeys(device, 'storage/')).toEqual([]);
   });
 });

@@ -1,9 +1,10 @@
 import { buildXlsx } from '@test/buildXlsx';
 import { pressControl, renderWorkbook } from '@test/renderApp';
 import { readSavedText } from '@test/savedText';
-import { buildOriginal, ORIGINAL_URI, setCellText } from '@test/saveSession';
+import { buildOriginal, ORIGINAL_URI } from '@test/saveSession';
+import { enterValue } from '@test/sessionEdits';
 import { createTestDevice, type TestDevice } from '@test/testDevice';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { useWorkbookStore } from '@/stores/workbook.store';
 
@@ -14,7 +15,7 @@ const renderEditedWorkbook = async (
   const device = createTestDevice();
   device.faults.documentAccess = faults.documentAccess;
   await renderWorkbook(bytes ?? (await buildOriginal()), device);
-  await act(() => setCellText(device.services, 'A1', 'Edited'));
+  await act(() => enterValue(device, 'A1', 'Edited'));
   Object.assign(device.faults, faults);
   return device;
 };
@@ -28,20 +29,20 @@ const openSaveDialog = async (): Promise<void> => {
 const getDialogSaveButton = (): ReturnType<typeof screen.getByRole> =>
   screen.getAllByRole('button', { name: 'Save' }).reduce((_previous, button) => button);
 
-const pressDialogSave = (): void => fireEvent.press(getDialogSaveButton());
+const pressDialogSave = (): Promise<void> =>
+  act(async () => fireEvent.press(getDialogSaveButton()));
 
 const overwriteFromToolbar = async (): Promise<void> => {
   await openSaveDialog();
   await pressControl('Overwrite original', 'radio');
-  pressDialogSave();
+  await pressDialogSave();
 };
 
 const findSavedHeading = (): Promise<unknown> => screen.findByRole('heading', { name: 'Saved' });
 
-const readFileText = ({ files }: TestDevice, uri: string): Promise<string> => {
-  jest.useRealTimers();
-  return readSavedText(files.get(uri));
-};
+/** `waitFor` advances the fake timers, which the reader waits on. */
+const readFileText = async ({ files }: TestDevice, uri: string): Promise<string> =>
+  waitFor(() => readSavedText(files.get(uri)));
 
 describe('the Save dialog', () => {
   it('acceptance check 11: Save as new with the name "r1" writes r1.xlsx and keeps the original', async () => {
@@ -50,7 +51,7 @@ describe('the Save dialog', () => {
     await openSaveDialog();
 
     fireEvent.changeText(screen.getByLabelText('File name'), 'r1');
-    pressDialogSave();
+    await pressDialogSave();
 
     expect(await screen.findByText('r1.xlsx')).toBeOnTheScreen();
     expect(await readFileText(device, 'Documents/r1.xlsx')).toBe('Edited');
@@ -99,10 +100,10 @@ describe('the Save dialog', () => {
     const { files } = await renderEditedWorkbook();
     files.set('Documents/report_edited.xlsx', Uint8Array.of(1));
     await openSaveDialog();
-    pressDialogSave();
+    await pressDialogSave();
 
     await pressControl('Use report_edited (2).xlsx');
-    pressDialogSave();
+    await pressDialogSave();
 
     await findSavedHeading();
     expect(files.has('Documents/report_edited (2).xlsx')).toBe(true);
@@ -177,9 +178,9 @@ describe('leaving the workbook', () => {
   it('offers Share after Save, and returns to Home on Done', async () => {
     const { services } = await renderEditedWorkbook();
     await pressBack();
-    pressDialogSave();
+    await pressDialogSave();
     await screen.findByLabelText('File name');
-    pressDialogSave();
+    await pressDialogSave();
 
     await pressControl('Share');
     await pressControl('Done');
@@ -191,7 +192,7 @@ describe('leaving the workbook', () => {
   it('stays in the workbook when the Save dialog is canceled', async () => {
     await renderEditedWorkbook();
     await pressBack();
-    pressDialogSave();
+    await pressDialogSave();
     await screen.findByLabelText('File name');
 
     await pressControl('Cancel');
