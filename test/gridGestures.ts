@@ -76,10 +76,18 @@ export const dragCells = async (startReference: string, endReference: string): P
 
 /** Pinches around the top-left corner of the cells, so that the scroll position stays. */
 export const pinchGrid = async (scale: number): Promise<void> => {
-  const focalPoint = { focalX: 30, focalY: 24 };
+  const { handlers } = getByGestureTestId('grid-pinch') as { handlers: object };
+  const { onTouchesMove } = handlers as { onTouchesMove: (event: { allTouches: Point[] }) => void };
+  // `fireGestureHandler` sends no touch events.
+  onTouchesMove({
+    allTouches: [
+      { x: 0, y: 0 },
+      { x: 60, y: 48 },
+    ],
+  });
   await fireGridGesture('grid-pinch', [
-    { state: State.ACTIVE, scale: 1, ...focalPoint },
-    { state: State.ACTIVE, scale, ...focalPoint },
+    { state: State.ACTIVE, scale: 1 },
+    { state: State.ACTIVE, scale },
   ]);
   await waitForGrid();
 };

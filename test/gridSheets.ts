@@ -35,7 +35,8 @@ export const createSceneInput = (sheet: Sheet, viewport?: Partial<Viewport>): Sc
   staleCells: undefined,
   pixelRatio: 1,
   isPinching: false,
-  maxNewViewCount: Infinity,
+  scrollAxis: null,
+  canCreateViews: () => true,
 });
 
 export const createScene = (sheet: Sheet, viewport?: Partial<Viewport>): Scene & GridView => {

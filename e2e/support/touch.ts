@@ -39,28 +39,36 @@ export const dragFingers = async (
   { stepCount = 10, holdMs = 300, beforeRelease }: TouchOptions = {},
 ): Promise<void> => {
   const session = await page.context().newCDPSession(page);
-  const dispatchTouch = (type: 'touchStart' | 'touchMove', fraction: number) =>
-    session.send('Input.dispatchTouchEvent', {
+  // Stated event times keep the velocity of the drag independent of the machine's load.
+  let timeMs = Date.now();
+  const dispatchTouch = (type: 'touchStart' | 'touchMove' | 'touchEnd', fraction: number) => {
+    const points = paths.map(({ from, to }, id) => ({
+      id,
+      x: from.x + (to.x - from.x) * fraction,
+      y: from.y + (to.y - from.y) * fraction,
+    }));
+    const touchPoints = type === 'touchEnd' ? [] : points;
+    return session.send('Input.dispatchTouchEvent', {
       type,
-      touchPoints: paths.map(({ from, to }, id) => ({
-        id,
-        x: from.x + (to.x - from.x) * fraction,
-        y: from.y + (to.y - from.y) * fraction,
-      })),
+      touchPoints,
+      timestamp: timeMs / 1000,
     });
+  };
 
   await dispatchTouch('touchStart', 0);
   for (let step = 1; step <= stepCount; step += 1) {
+    await page.waitForTimeout(FRAME_MS);
+    timeMs += FRAME_MS;
     await dispatchTouch('touchMove', step / stepCount);
-    if (holdMs > 0) await page.waitForTimeout(FRAME_MS);
   }
   if (holdMs > 0) {
     await page.waitForTimeout(holdMs);
+    timeMs += holdMs;
     // gesture-handler updates its velocity only on a move, so a resting finger needs one more.
     await dispatchTouch('touchMove', 1.001);
   }
   await beforeRelease?.();
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await dispatchTouch('touchEnd', 1);
   await session.detach();
 };
 

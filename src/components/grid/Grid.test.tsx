@@ -1,6 +1,8 @@
 import { buildXlsx } from '@test/buildXlsx';
 import { longPressCell } from '@test/gridGestures';
 import { pressControl, renderWorkbook } from '@test/renderApp';
+import { listHiddenElements } from '@test/renderGrid';
+import { chooseOverflowItem, selectCells } from '@test/workbookScreen';
 import { screen } from 'expo-router/testing-library';
 
 it('acceptance check 2: the third tab shows its cells with their stored column widths', async () => {
@@ -24,4 +26,13 @@ it('acceptance check 7: long-presses on A1 and C5 select the 15-cell rectangle',
 
   expect(screen.getByLabelText('Cell reference')).toHaveDisplayValue('A1:C5');
   expect(screen.getByRole('button', { name: 'Insert 15 photos' })).toBeOnTheScreen();
+});
+
+it('draws dashes on the four sides of a copied range', async () => {
+  await renderWorkbook(await buildXlsx());
+
+  await selectCells('B2:C3');
+  await chooseOverflowItem('Copy');
+
+  expect(listHiddenElements('copied-range-dashes')).toHaveLength(4);
 });

@@ -2,6 +2,7 @@ import clamp from 'lodash/clamp';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { isShallowEqual } from '@/helpers/isShallowEqual';
 import { useSelectionStore } from '@/stores/selection.store';
 import { colors } from '@/theme/tokens';
 import { listColumnHeaders, listRowHeaders } from '@/workbook/layout/headers';
@@ -22,6 +23,16 @@ interface HeaderProps {
   zoom: number;
   thickness: number;
 }
+
+/** A header does not change with the tiles, nor with scrolling across its axis. */
+const listDependencies = ({ axis, pane, zoom, thickness }: HeaderProps): unknown[] => {
+  const { rows, columns } = pane.context.layout;
+  const { x, y, width, height } = pane.mountedBounds;
+  return [zoom, thickness, ...(axis === 'x' ? [columns, x, width] : [rows, y, height])];
+};
+
+const areHeaderPropsEqual = (previous: HeaderProps, next: HeaderProps): boolean =>
+  isShallowEqual(listDependencies(previous), listDependencies(next));
 
 const Header = memo(function Header({ axis, pane, zoom, thickness }: HeaderProps): ReactNode {
   const ranges = useSelectionStore((state) => state.ranges);
@@ -47,7 +58,7 @@ const Header = memo(function Header({ axis, pane, zoom, thickness }: HeaderProps
       </SheetLayer>
     </PaneClip>
   );
-});
+}, areHeaderPropsEqual);
 
 interface HeadersProps {
   scene: Scene;

@@ -18,6 +18,24 @@ interface PaneProps {
   zoom: number;
 }
 
+/** The overlays do not read the tiles, which change in most frames of a fling. */
+const areOverlayPropsEqual = (previous: PaneProps, { pane, zoom }: PaneProps): boolean =>
+  zoom === previous.zoom &&
+  pane.context === previous.pane.context &&
+  pane.mountedBounds === previous.pane.mountedBounds;
+
+const Overlays = memo(function Overlays({ pane, zoom }: PaneProps): ReactNode {
+  const projection = getLayerProjection(pane.mountedBounds, zoom);
+  return (
+    <SheetLayer pane={pane} projection={projection}>
+      <Shapes pane={pane} projection={projection} />
+      <SelectionOutlines pane={pane} projection={projection} />
+      <CopiedRangeOutline pane={pane} projection={projection} />
+      <TargetBadges pane={pane} projection={projection} />
+    </SheetLayer>
+  );
+}, areOverlayPropsEqual);
+
 /** The scrolling part of the sheet, or one of its frozen parts. */
 export const Pane = memo(function Pane({ pane, zoom }: PaneProps): ReactNode {
   const projection = getLayerProjection(pane.mountedBounds, zoom);
@@ -32,12 +50,7 @@ export const Pane = memo(function Pane({ pane, zoom }: PaneProps): ReactNode {
         </SheetLayer>
       )}
       <PictureLayer pane={pane} />
-      <SheetLayer pane={pane} projection={projection}>
-        <Shapes pane={pane} projection={projection} />
-        <SelectionOutlines pane={pane} projection={projection} />
-        <CopiedRangeOutline pane={pane} projection={projection} />
-        <TargetBadges pane={pane} projection={projection} />
-      </SheetLayer>
+      <Overlays pane={pane} zoom={zoom} />
     </PaneClip>
   );
 });

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useLayoutEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -11,8 +11,7 @@ import { useGridGesture } from './gestures/useGridGesture';
 import { useTouchHandlers } from './gestures/useTouchHandlers';
 import { GridContext } from './GridContext';
 import { gridStyles } from './gridStyles';
-import { Headers } from './Headers';
-import { Pane } from './Pane';
+import { SceneView } from './SceneView';
 import { SelectionMarkers } from './selection/SelectionMarkers';
 import { useSelectionCorners } from './selection/useSelectionCorners';
 import { type PressCallbacks, usePressTarget } from './usePressTarget';
@@ -27,16 +26,16 @@ interface SheetGridProps extends PressCallbacks {
 
 /** The grid of one sheet. Mount it with the sheet's id as its key. */
 export const SheetGrid = ({ sheet, frame, ...pressCallbacks }: SheetGridProps): ReactNode => {
-  const { scene, controller } = useScene(sheet, frame);
-  const scrollValues = useScrollValues(controller, scene.metrics);
+  const { geometry, controller } = useScene(sheet, frame);
+  const scrollValues = useScrollValues(controller, geometry.metrics);
   const pressTarget = usePressTarget(pressCallbacks);
-  const corners = useSelectionCorners(scene);
+  const corners = useSelectionCorners(geometry);
   const touchHandlers = useTouchHandlers(controller, pressTarget);
   const gesture = useGridGesture(scrollValues, touchHandlers, corners.handles);
-  useEffect(expandSelectionToMerges, [sheet.overlay.merges]);
+  useLayoutEffect(expandSelectionToMerges, [sheet.overlay.merges]);
   useRevealSelection({ controller, scrollValues, sheetId: sheet.id, frame });
 
-  const { isRightToLeft } = scene.metrics;
+  const { isRightToLeft } = geometry.metrics;
   const { viewport, metrics } = scrollValues;
   const context = useMemo(
     () => ({ viewport, metrics, isRightToLeft, pressTarget }),
@@ -47,12 +46,9 @@ export const SheetGrid = ({ sheet, frame, ...pressCallbacks }: SheetGridProps): 
     <GridContext value={context}>
       <GestureDetector gesture={gesture}>
         <View testID="grid" collapsable={false} className="flex-1">
-          <CellNavigator layout={scene.layout} />
+          <CellNavigator layout={geometry.layout} />
           <View style={[StyleSheet.absoluteFill, isRightToLeft && gridStyles.mirrored]}>
-            {scene.panes.map((pane) => (
-              <Pane key={pane.key} pane={pane} zoom={scene.zoom} />
-            ))}
-            <Headers scene={scene} />
+            <SceneView controller={controller} />
             <SelectionMarkers {...corners} />
           </View>
         </View>

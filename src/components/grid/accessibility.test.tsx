@@ -1,9 +1,9 @@
 import { buildXlsx } from '@test/buildXlsx';
+import { createInsertions } from '@test/commands';
 import { getSelectedReferences } from '@test/editorSession';
 import { longPressCell, tapCell, waitForGrid } from '@test/gridGestures';
 import { renderGrid, renderSessionGrid } from '@test/renderGrid';
 import { openTestSession } from '@test/session';
-import { createInsertions } from '@test/commands';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { runCommand } from '@/actions/commands/runCommand';

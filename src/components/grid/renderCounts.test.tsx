@@ -1,3 +1,4 @@
+import { defineDenseSheet } from '@test/gridDefinitions';
 import {
   dragPoint,
   getCellCenter,
@@ -5,7 +6,6 @@ import {
   pinchGrid,
   waitForGrid,
 } from '@test/gridGestures';
-import { defineDenseSheet } from '@test/gridDefinitions';
 import { renderGrid } from '@test/renderGrid';
 import { parseCell } from '@test/workbooks';
 import { act, screen } from '@testing-library/react-native';

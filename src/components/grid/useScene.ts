@@ -6,7 +6,7 @@ import { useViewportStore } from '@/stores/viewport.store';
 import { useSession, useWorkbookStore } from '@/stores/workbook.store';
 import type { GridFrame } from '@/workbook/layout/gridMetrics';
 import { createInitialView, createSavedViewport } from '@/workbook/layout/initialView';
-import type { Scene } from '@/workbook/layout/scene';
+import type { SceneGeometry } from '@/workbook/layout/scene';
 import { SceneController } from '@/workbook/layout/sceneController';
 import type { Sheet } from '@/workbook/workbook';
 
@@ -22,11 +22,17 @@ const useSaveViewportOnUnmount = (controller: SceneController, sheetId: string):
   );
 };
 
+const useSceneGeometry = ({ subscribe, getScene }: SceneController): SceneGeometry => ({
+  layout: useSyncExternalStore(subscribe, () => getScene().layout),
+  metrics: useSyncExternalStore(subscribe, () => getScene().metrics),
+  zoom: useSyncExternalStore(subscribe, () => getScene().zoom),
+});
+
 /** The scene of one sheet, starting where that sheet was last shown. `sheet.id` must not change. */
 export const useScene = (
   sheet: Sheet,
   frame: GridFrame,
-): { scene: Scene; controller: SceneController } => {
+): { geometry: SceneGeometry; controller: SceneController } => {
   const staleCells = useStaleCellsStore((state) => state.staleCells.get(sheet.id));
   const [controller] = useState(() => {
     const savedViewport = useViewportStore.getState().savedViewports[sheet.id];
@@ -41,5 +47,5 @@ export const useScene = (
   );
   useSaveViewportOnUnmount(controller, sheet.id);
 
-  return { scene: useSyncExternalStore(controller.subscribe, controller.getScene), controller };
+  return { geometry: useSceneGeometry(controller), controller };
 };

@@ -19,7 +19,7 @@ import { fitText } from './textFit';
 import { joinLines, type TextSpan } from './textLines';
 import { getContinuousRange } from './textOverflow';
 
-export type TextAlignment = 'left' | 'center' | 'right';
+type TextAlignment = 'left' | 'center' | 'right';
 
 /** Text that is already wrapped and cut to what its cell shows, so that one view can draw it. */
 export interface TextBox {

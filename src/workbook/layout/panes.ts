@@ -90,12 +90,20 @@ export const listPaneViews = (
   );
 };
 
+const frozenAxisCache = new WeakMap<Axis, Axis>();
+
 /** A frozen axis starts at 0, so that its pane stays still when the scrolling axis moves its origin. */
+const getFrozenAxis = (axis: Axis): Axis => {
+  const frozenAxis = frozenAxisCache.get(axis) ?? { ...axis, origin: 0 };
+  frozenAxisCache.set(axis, frozenAxis);
+  return frozenAxis;
+};
+
 export const getPaneLayout = (
   { sheet, rows, columns }: SheetLayout,
   flags: PaneFlags,
 ): SheetLayout => ({
   sheet,
-  rows: flags.hasFrozenRows && rows.origin !== 0 ? { ...rows, origin: 0 } : rows,
-  columns: flags.hasFrozenColumns && columns.origin !== 0 ? { ...columns, origin: 0 } : columns,
+  rows: flags.hasFrozenRows ? getFrozenAxis(rows) : rows,
+  columns: flags.hasFrozenColumns ? getFrozenAxis(columns) : columns,
 });

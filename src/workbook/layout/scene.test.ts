@@ -27,6 +27,8 @@ const advanceScene = (scene: Scene, changes: Partial<SceneInput>): Scene =>
   updateScene(scene, { ...createSceneInput(scene.layout.sheet), layout: scene.layout, ...changes })
     .scene;
 
+const isFirstTile = (createdViewCount: number): boolean => createdViewCount === 0;
+
 const createDenseScene = async (): Promise<Scene> =>
   createScene(await buildSheet(defineDenseSheet(100, 12)));
 
@@ -43,11 +45,19 @@ describe('tiles', () => {
 
   it('builds one visible tile, and defers the rest, on the smallest budget', async () => {
     const input = createSceneInput(await buildSheet({}), { y: 1200 });
-    const { scene, isComplete } = updateScene(undefined, { ...input, maxNewViewCount: 1 });
+    const { scene, isComplete } = updateScene(undefined, { ...input, canCreateViews: isFirstTile });
     expect({ tops: listTiles(scene).map(({ bounds }) => bounds.y), isComplete }).toEqual({
       tops: [1200],
       isComplete: false,
     });
+  });
+
+  it('defers the tiles beside the viewport while scrolling down', async () => {
+    const scene = advanceScene(await createDenseScene(), {
+      viewport: { x: 0, y: 1200, zoom: 1 },
+      scrollAxis: 'y',
+    });
+    expect(new Set(listTiles(scene).map(({ bounds }) => bounds.x))).toEqual(new Set([0, 192]));
   });
 
   it('draws text that crosses several tiles once', async () => {
@@ -87,7 +97,9 @@ describe('zoom', () => {
 
   it('keeps the old tiles under the new ones until those are complete', async () => {
     expect(
-      listTileZooms(advanceScene(await createDenseScene(), { viewport, maxNewViewCount: 1 })),
+      listTileZooms(
+        advanceScene(await createDenseScene(), { viewport, canCreateViews: isFirstTile }),
+      ),
     ).toEqual([1, 1.2]);
   });
 });
@@ -118,6 +130,17 @@ describe('row heights', () => {
     const sheet = await buildCellSheet({ A45: { value: 'Title', font: { size: 20 } } });
     const { rows } = createScene(sheet, { y: 1000 }).layout;
     expect([getOffset(rows, 44), getOffset(rows, 50)]).toEqual([865, 1000]);
+  });
+
+  it('settles with frozen rows after a taller row above the viewport is measured', async () => {
+    const sheet = await buildCellSheet(
+      { A45: { value: 'Title', font: { size: 20 } } },
+      (worksheet) => {
+        worksheet.views = [{ state: 'frozen', ySplit: 1 }];
+      },
+    );
+    const scene = createScene(sheet, { y: 1000 });
+    expect(advanceScene(scene, { viewport: scene.viewport }).panes).toBe(scene.panes);
   });
 
   it('follows the resizing of a row that is off screen', async () => {

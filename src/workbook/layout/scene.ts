@@ -7,7 +7,7 @@ import { getCellSource } from '../workbook';
 import { getOffset } from './axis';
 import { computeGridMetrics, type GridFrame } from './gridMetrics';
 import { getPaneLayout, listPaneViews, type PaneView } from './panes';
-import { getBottom, intersectRectangles } from './rectangle';
+import { intersectRectangles } from './rectangle';
 import { measureRows, type SheetLayout } from './sheetAxes';
 import { refreshTile } from './tile';
 import {
@@ -30,12 +30,15 @@ export interface PaneScene extends PaneFlags {
   detachedTexts: readonly PositionedText[];
 }
 
-/** Everything that React draws. It and its parts keep their identity until they change. */
-export interface Scene {
+export interface SceneGeometry {
   layout: SheetLayout;
   metrics: GridMetrics;
   /** The zoom that views are laid out at. During a pinch, a transform makes up the difference. */
   zoom: number;
+}
+
+/** Everything that React draws. It and its parts keep their identity until they change. */
+export interface Scene extends SceneGeometry {
   panes: readonly PaneScene[];
 }
 
@@ -43,12 +46,11 @@ export interface SceneInput extends Pick<TileContext, 'layout' | 'staleCells' | 
   frame: GridFrame;
   viewport: Viewport;
   isPinching: boolean;
-  /** The number of views that this update may create. */
-  maxNewViewCount: number;
+  scrollAxis: TileRequest['scrollAxis'];
+  /** Asked before each new tile, with the number of views that this update has created. */
+  canCreateViews: ViewBudget['canCreateViews'];
 }
 
-/** With the headers and the selection, this keeps the grid under 2,000 views. */
-const MAX_TILE_VIEW_COUNT = 1500;
 /** How far a transform may scale the views before they are laid out again. */
 const MAX_PINCH_SCALE = 1.3;
 /** In sheet px: more than the overscan and one tile. */
@@ -131,7 +133,7 @@ const updatePane = (
 export const updateScene = (
   previous: Scene | undefined,
   input: SceneInput,
-): { scene: Scene; isComplete: boolean } => {
+): { scene: Scene; isComplete: boolean; hasBlankArea: boolean } => {
   const zoom = chooseZoom(input, previous?.zoom);
   const layout = measureMountedRows(input);
   const metrics = reuseIfEqual(
@@ -139,16 +141,18 @@ export const updateScene = (
     previous?.metrics,
   );
   const budget = {
-    newViewCount: input.maxNewViewCount,
-    totalViewCount: MAX_TILE_VIEW_COUNT,
+    canCreateViews: input.canCreateViews,
+    createdViewCount: 0,
+    mountedViewCount: 0,
     hasDeferredTiles: false,
+    hasBlankArea: false,
   };
   // The frozen panes are small and drawn last, and take from the budget first.
   const views = listPaneViews(layout, metrics, clampViewport(input.viewport, metrics)).reverse();
   const panes = views.map((view) => {
     const previousPane = previous?.panes.find(({ key }) => key === view.key);
     const context = createTileContext({ ...input, layout }, view, previousPane?.context);
-    return updatePane(previousPane, { context, view, zoom }, budget);
+    return updatePane(previousPane, { context, view, zoom, scrollAxis: input.scrollAxis }, budget);
   });
   const scene = {
     layout,
@@ -156,5 +160,9 @@ export const updateScene = (
     zoom,
     panes: reuseIfSameFields(panes.reverse(), previous?.panes),
   };
-  return { scene: reuseIfSameFields(scene, previous), isComplete: !budget.hasDeferredTiles };
+  return {
+    scene: reuseIfSameFields(scene, previous),
+    isComplete: !budget.hasDeferredTiles,
+    hasBlankArea: budget.hasBlankArea,
+  };
 };

@@ -7,15 +7,29 @@ import { type Scene, type SceneInput, updateScene } from './scene';
 import { getRangeBounds, measureRows, updateSheetLayout } from './sheetAxes';
 import type { Viewport } from './viewport';
 
-type SceneState = Omit<SceneInput, 'maxNewViewCount'>;
+type SceneState = Omit<SceneInput, 'scrollAxis' | 'canCreateViews'>;
+
+/** A frame creates `minViewCount` views, and more up to `maxViewCount` if the device is fast. */
+interface FrameLimits {
+  minViewCount: number;
+  maxViewCount: number;
+}
 
 /** Enough for a whole screen of most sheets, so that one appears at once. */
-const FIRST_FRAME_VIEW_COUNT = 600;
-/** Few enough to mount between two frames of a fling. */
-const SCROLLING_FRAME_VIEW_COUNT = 40;
-const IDLE_FRAME_VIEW_COUNT = 200;
+const FULL_SCREEN_LIMITS: FrameLimits = { minViewCount: 260, maxViewCount: 260 };
+const SCROLLING_FRAME_LIMITS: FrameLimits = { minViewCount: 12, maxViewCount: 160 };
+/** Mounting and painting tiles takes about five times as long as laying them out. */
+const LAYOUT_BUDGET_MS = 2;
 /** The grid counts as idle once the viewport has been unchanged for this long. */
 const IDLE_DELAY_MS = 80;
+
+const startFrameBudget = ({
+  minViewCount,
+  maxViewCount,
+}: FrameLimits): SceneInput['canCreateViews'] => {
+  const deadlineMs = performance.now() + LAYOUT_BUDGET_MS;
+  return (viewCount) => viewCount < (performance.now() < deadlineMs ? maxViewCount : minViewCount);
+};
 
 /** Keeps a `Scene` up to date with its sheet and viewport, spreading new tiles over frames. */
 export class SceneController {
@@ -23,11 +37,14 @@ export class SceneController {
   private readonly listeners = new Set<() => void>();
   private frameRequestId: number | null = null;
   private viewportChangeMs = 0;
+  private scrollAxis: SceneInput['scrollAxis'] = null;
+  private hasBlankArea = true;
 
   constructor(private state: SceneState) {
     this.scene = updateScene(undefined, {
       ...state,
-      maxNewViewCount: FIRST_FRAME_VIEW_COUNT,
+      scrollAxis: null,
+      canCreateViews: startFrameBudget(FULL_SCREEN_LIMITS),
     }).scene;
     this.state = { ...state, layout: this.scene.layout };
   }
@@ -41,6 +58,8 @@ export class SceneController {
   };
 
   readonly setViewport = (viewport: Viewport, isPinching: boolean): void => {
+    const { x, y } = this.state.viewport;
+    this.scrollAxis = Math.abs(viewport.x - x) > Math.abs(viewport.y - y) ? 'x' : 'y';
     this.state = { ...this.state, viewport, isPinching };
     this.viewportChangeMs = Date.now();
     this.requestUpdate();
@@ -78,9 +97,15 @@ export class SceneController {
 
   private applyChanges(changes: Partial<SceneState>): void {
     const isIdle = Date.now() - this.viewportChangeMs > IDLE_DELAY_MS;
-    const maxNewViewCount = isIdle ? IDLE_FRAME_VIEW_COUNT : SCROLLING_FRAME_VIEW_COUNT;
+    // After a jump or a pinch nothing is moving, and filling the screen matters more than frame rate.
+    const limits = isIdle && this.hasBlankArea ? FULL_SCREEN_LIMITS : SCROLLING_FRAME_LIMITS;
     const state = { ...this.state, ...changes };
-    const { scene, isComplete } = updateScene(this.scene, { ...state, maxNewViewCount });
+    const { scene, isComplete, hasBlankArea } = updateScene(this.scene, {
+      ...state,
+      scrollAxis: isIdle ? null : this.scrollAxis,
+      canCreateViews: startFrameBudget(limits),
+    });
+    this.hasBlankArea = hasBlankArea;
     this.state = { ...state, layout: scene.layout };
     if (!isComplete) this.requestUpdate();
     if (scene === this.scene) return;

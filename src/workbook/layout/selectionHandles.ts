@@ -2,7 +2,7 @@ import type { CellPosition, Range } from '../range';
 import { getCellSource } from '../workbook';
 import { getPaneLayout } from './panes';
 import { getBottom, getRight, type Point } from './rectangle';
-import type { Scene } from './scene';
+import type { SceneGeometry } from './scene';
 import { getRangeBounds } from './sheetAxes';
 import {
   convertSheetToGridPoint,
@@ -24,15 +24,19 @@ const TOUCH_RADIUS = 22;
 /** A drag begins this many screen px inside the corner, so that it starts in the corner's cell. */
 const DRAG_INSET = 4;
 
-const getPaneFlags = ({ layout, panes }: Scene, { row, column }: CellPosition): PaneFlags => {
+const getPaneFlags = (
+  { layout, metrics, zoom }: SceneGeometry,
+  { row, column }: CellPosition,
+): PaneFlags => {
   const { frozenRowCount, frozenColumnCount } = getCellSource(layout.sheet).view;
+  const frozenSize = getFrozenScreenSize(metrics, zoom);
   return {
-    hasFrozenRows: row < frozenRowCount && panes.some((pane) => pane.hasFrozenRows),
-    hasFrozenColumns: column < frozenColumnCount && panes.some((pane) => pane.hasFrozenColumns),
+    hasFrozenRows: row < frozenRowCount && frozenSize.height > 0,
+    hasFrozenColumns: column < frozenColumnCount && frozenSize.width > 0,
   };
 };
 
-export const listSelectionHandles = (scene: Scene, range: Range): SelectionHandle[] => {
+export const listSelectionHandles = (scene: SceneGeometry, range: Range): SelectionHandle[] => {
   const firstCell = { row: range.firstRow, column: range.firstColumn };
   const lastCell = { row: range.lastRow, column: range.lastColumn };
   const startFlags = getPaneFlags(scene, firstCell);

@@ -10,21 +10,27 @@ import type { PositionedText, TileContext } from './tileTexts';
 /** The mounted tiles of a pane, by key. */
 export type TileCache = ReadonlyMap<string, Tile>;
 
-/** Counted in views, and shared by all panes: `updateTileCache` subtracts what it uses. */
+/** Counted in views, and shared by all panes: `updateTileCache` adds what it uses. */
 export interface ViewBudget {
-  /** How many more views may be created in this frame. */
-  newViewCount: number;
-  /** How many more views may be mounted. Only tiles that are off screen are refused. */
-  totalViewCount: number;
+  canCreateViews: (createdViewCount: number) => boolean;
+  createdViewCount: number;
+  mountedViewCount: number;
   /** Set when a tile had to be left for a later frame. */
   hasDeferredTiles: boolean;
+  /** Set when such a tile is visible. */
+  hasBlankArea: boolean;
 }
 
 export interface TileRequest {
   context: TileContext;
   view: PaneView;
   zoom: number;
+  /** The axis that the sheet is mostly moving along, or null while it rests. */
+  scrollAxis: 'x' | 'y' | null;
 }
+
+/** Past this, only visible tiles are mounted. With headers and selection, it stays under 2,000 views. */
+const MAX_TILE_VIEW_COUNT = 1500;
 
 /** The `Svg`, its group, the grid lines and the container of the texts. */
 const FIXED_VIEWS_PER_TILE = 4;
@@ -35,17 +41,25 @@ const countViews = ({ paths, texts }: TileContent): number =>
 const isVisible = ({ bounds }: TileAddress, view: PaneView): boolean =>
   intersectRectangles(bounds, view.visibleBounds) !== null;
 
+/** True for a tile that moving along `scrollAxis` cannot bring into view. */
+const isBesideScrollPath = ({ bounds }: TileAddress, { view, scrollAxis }: TileRequest): boolean =>
+  scrollAxis !== null &&
+  !intersectRectangles(
+    { ...bounds, [scrollAxis]: view.visibleBounds[scrollAxis] },
+    view.visibleBounds,
+  );
+
 const buildTileWithinBudget = (
-  context: TileContext,
+  request: TileRequest,
   address: TileAddress,
   budget: ViewBudget,
 ): Tile | undefined => {
-  if (budget.newViewCount <= 0) {
+  if (isBesideScrollPath(address, request) || !budget.canCreateViews(budget.createdViewCount)) {
     budget.hasDeferredTiles = true;
     return undefined;
   }
-  const tile = buildTile(context, address);
-  budget.newViewCount -= countViews(tile.content);
+  const tile = buildTile(request.context, address);
+  budget.createdViewCount += countViews(tile.content);
   return tile;
 };
 
@@ -68,23 +82,26 @@ export const updateTileCache = (
   request: TileRequest,
   budget: ViewBudget,
 ): TileCache => {
-  const { context, view, zoom } = request;
+  const { view, zoom } = request;
   const addresses = listTileAddresses(view.overscanBounds, zoom);
   const [visibleAddresses, overscanAddresses] = partition(addresses, (address) =>
     isVisible(address, view),
   );
   const tiles = new Map<string, Tile>();
   const addTile = (address: TileAddress): void => {
-    const tile = cache.get(address.key) ?? buildTileWithinBudget(context, address, budget);
+    const tile = cache.get(address.key) ?? buildTileWithinBudget(request, address, budget);
     if (!tile) return;
     tiles.set(address.key, tile);
-    budget.totalViewCount -= countViews(tile.content);
+    budget.mountedViewCount += countViews(tile.content);
   };
   visibleAddresses.forEach(addTile);
-  for (const address of overscanAddresses) if (budget.totalViewCount > 0) addTile(address);
+  for (const address of overscanAddresses) {
+    if (budget.mountedViewCount < MAX_TILE_VIEW_COUNT) addTile(address);
+  }
 
   const missingAddresses = visibleAddresses.filter(({ key }) => !tiles.has(key));
   if (missingAddresses.length === 0) return tiles;
+  budget.hasBlankArea = true;
   return new Map([...listFallbackTiles(cache, request, missingAddresses), ...tiles]);
 };
 

@@ -3,10 +3,10 @@ import { type CellPosition, getFirstCell, type Range } from '../range';
 import { formatCellReference } from '../reference';
 import { grayOutSpans } from './cellSpans';
 import type { CellText } from './cellText';
-import { layOutVisibleText } from './visibleText';
 import { intersectRectangles } from './rectangle';
 import { getRangeBounds, type SheetLayout } from './sheetAxes';
 import { getTileKeyAtPoint, type TileAddress } from './tileGrid';
+import { layOutVisibleText } from './visibleText';
 
 /** What the tiles of one pane are built from. */
 export interface TileContext {

@@ -30,9 +30,11 @@ export const PictureLayer = ({ pane }: PictureLayerProps): ReactNode => {
   const { layout } = pane.context;
   const projection = getLayerProjection(pane.mountedBounds, 1);
   const pictures = findDrawingsInBounds(layout, getPictures(layout.sheet), pane.mountedBounds);
+  const cellPictures = listCellPictures(pane);
+  if (pictures.length + cellPictures.length === 0) return null;
   return (
     <SheetLayer pane={pane} projection={projection}>
-      {listCellPictures(pane).map(({ position, media, bounds }) => (
+      {cellPictures.map(({ position, media, bounds }) => (
         <PictureView
           key={formatCellReference(position)}
           media={media}

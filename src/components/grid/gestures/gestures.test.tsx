@@ -1,4 +1,5 @@
 import { getSelectedReferences, selectReferences } from '@test/editorSession';
+import { buildFrozenPaneXml } from '@test/gridDefinitions';
 import {
   dragCells,
   dragPoint,
@@ -8,7 +9,6 @@ import {
   tapCell,
   waitForGrid,
 } from '@test/gridGestures';
-import { buildFrozenPaneXml } from '@test/gridDefinitions';
 import { listHiddenElements, renderGrid } from '@test/renderGrid';
 import { getSheetAt } from '@test/workbooks';
 import { act, screen } from '@testing-library/react-native';

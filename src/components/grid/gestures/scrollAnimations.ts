@@ -8,12 +8,14 @@ import {
 
 import type { Point } from '@/workbook/layout/rectangle';
 import { getFlingLimit } from '@/workbook/layout/scrolling';
-import { clampViewport, type Viewport } from '@/workbook/layout/viewport';
+import { clampValue, clampViewport, type Viewport } from '@/workbook/layout/viewport';
 
 import type { ScrollValues } from '../useScrollValues';
 
 /** Gives about the distance of a native scroll view's fling. */
 const DECELERATION = 0.999;
+/** In screen px per second. A faster fling would outrun the mounting of tiles. */
+const MAX_FLING_SPEED = 5000;
 /** Longer than anyone holds a finger at an edge. */
 const EDGE_SCROLL_SECONDS = 600;
 /** These scrolls continue the user's own movement, so they also run when motion is reduced. */
@@ -59,7 +61,7 @@ export const flingSheet = (values: ScrollValues, velocity: Point): void => {
   const limit = getFlingLimit(viewport, metrics);
   const createDecay = (axis: 'x' | 'y'): number =>
     withDecay({
-      velocity: -velocity[axis] / viewport.zoom,
+      velocity: -clampValue(velocity[axis], -MAX_FLING_SPEED, MAX_FLING_SPEED) / viewport.zoom,
       deceleration: DECELERATION,
       clamp: [metrics.sheetStart[axis], limit[axis]],
       reduceMotion: ALWAYS_ANIMATED,

@@ -6,8 +6,8 @@ import { getEdgeScrollVelocity } from '@/workbook/layout/scrolling';
 import { findTouchedHandle, type SelectionHandle } from '@/workbook/layout/selectionHandles';
 import type { Viewport } from '@/workbook/layout/viewport';
 
-import { readViewport, scrollAtVelocity, stopScrolling } from './scrollAnimations';
 import type { ScrollValues, SelectionDrag } from '../useScrollValues';
+import { readViewport, scrollAtVelocity, stopScrolling } from './scrollAnimations';
 import type { Touch, TouchHandlers } from './useTouchHandlers';
 
 export interface DragOptions extends Pick<TouchHandlers, 'handleDragStart' | 'handleDragMove'> {

@@ -3,26 +3,16 @@ import { type ComposedGesture, Gesture, type GestureType } from 'react-native-ge
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { SelectionHandle } from '@/workbook/layout/selectionHandles';
-import { convertTouchToGridPoint, zoomViewport } from '@/workbook/layout/viewport';
+import { convertTouchToGridPoint } from '@/workbook/layout/viewport';
 
-import { usePanGesture } from './usePanGesture';
-import { useTapGesture } from './useTapGesture';
-import { applyViewport, readViewport } from './scrollAnimations';
 import type { ScrollValues } from '../useScrollValues';
+import { readViewport } from './scrollAnimations';
+import { usePanGesture } from './usePanGesture';
+import { usePinchGesture } from './usePinchGesture';
+import { useTapGesture } from './useTapGesture';
 import type { TouchHandlers } from './useTouchHandlers';
 
 const LONG_PRESS_MS = 450;
-
-const createPinchGesture = (values: ScrollValues): GestureType =>
-  Gesture.Pinch()
-    .withTestId('grid-pinch')
-    .onStart(() => values.isPinching.set(true))
-    .onChange(({ focalX, focalY, scaleChange: scale }) => {
-      const metrics = values.metrics.get();
-      const focalPoint = convertTouchToGridPoint({ x: focalX, y: focalY }, metrics);
-      applyViewport(values, zoomViewport(readViewport(values), metrics, { focalPoint, scale }));
-    })
-    .onFinalize(() => values.isPinching.set(false));
 
 const createLongPressGesture = (
   values: ScrollValues,
@@ -43,14 +33,15 @@ export const useGridGesture = (
   selectionHandles: readonly SelectionHandle[],
 ): ComposedGesture => {
   const pan = usePanGesture(values, touchHandlers, selectionHandles);
+  const pinch = usePinchGesture(values);
   const tap = useTapGesture(values, touchHandlers);
   return useMemo(
     () =>
       Gesture.Race(
-        Gesture.Simultaneous(pan, createPinchGesture(values)),
+        Gesture.Simultaneous(pan, pinch),
         createLongPressGesture(values, touchHandlers),
         tap,
       ),
-    [pan, tap, values, touchHandlers],
+    [pan, pinch, tap, values, touchHandlers],
   );
 };

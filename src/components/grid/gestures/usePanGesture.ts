@@ -14,6 +14,7 @@ import { lockToAxis } from '@/workbook/layout/scrolling';
 import type { SelectionHandle } from '@/workbook/layout/selectionHandles';
 import { convertTouchToGridPoint } from '@/workbook/layout/viewport';
 
+import type { ScrollValues } from '../useScrollValues';
 import { dragSheet, flingSheet, stopScrolling } from './scrollAnimations';
 import {
   type DragOptions,
@@ -22,7 +23,6 @@ import {
   moveSelectionDrag,
   startSelectionDrag,
 } from './selectionDrag';
-import type { ScrollValues } from '../useScrollValues';
 import type { TouchHandlers } from './useTouchHandlers';
 
 const MIN_DISTANCE = 8;

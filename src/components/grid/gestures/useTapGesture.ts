@@ -5,8 +5,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { convertTouchToGridPoint } from '@/workbook/layout/viewport';
 
-import { readViewport } from './scrollAnimations';
 import type { ScrollValues } from '../useScrollValues';
+import { readViewport } from './scrollAnimations';
 import type { TouchHandlers } from './useTouchHandlers';
 
 interface TapOptions extends Pick<TouchHandlers, 'handleTap'> {

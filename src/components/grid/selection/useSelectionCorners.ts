@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
 
 import { useSelectionStore } from '@/stores/selection.store';
-import type { Scene } from '@/workbook/layout/scene';
+import type { SceneGeometry } from '@/workbook/layout/scene';
 import { listSelectionHandles, type SelectionHandle } from '@/workbook/layout/selectionHandles';
 import { getCellArea } from '@/workbook/merges';
 
@@ -14,7 +14,7 @@ export interface SelectionCorners {
 }
 
 /** The result keeps its identity while the corners stay put, because worklets capture it. */
-export const useSelectionCorners = (scene: Scene): SelectionCorners => {
+export const useSelectionCorners = (scene: SceneGeometry): SelectionCorners => {
   const anchorCell = useSelectionStore((state) => state.anchorCell);
   const resizableRange = useSelectionStore(({ ranges, anchorCell, isAddingCells }) =>
     ranges.length === 1 && !anchorCell && !isAddingCells ? ranges[0] : undefined,
