@@ -13,7 +13,8 @@ addEventListener(
 addEventListener(
   'click',
   (event) => {
-    const isRetargeted = !touchedElements.some((element) => element === event.target);
+    const control = event.target instanceof Element && event.target.closest('button, [tabindex]');
+    const isRetargeted = control && !touchedElements.includes(control);
     if (event.pointerType === 'touch' && isRetargeted) event.stopPropagation();
   },
   { capture: true },

@@ -2,8 +2,9 @@ import { act, screen, waitFor } from 'expo-router/testing-library';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { buildPhotoForm } from './photoForm';
-import { setPickerResult } from './photoSession';
+import { listSavedPhotos, setPickerResult } from './photoSession';
 import { pressControl, renderWorkbook } from './renderApp';
+import type { SavedPhoto } from './savedPhotos';
 import { createTestDevice, type TestDevice } from './testDevice';
 import { selectCells } from './workbookScreen';
 
@@ -39,6 +40,10 @@ export const confirmPreview = async (): Promise<void> => {
   await screen.findByRole('button', { name: 'Insert Photo' });
   await waitFor(() => expect(screen.queryByRole('button', { name: /^Confirm/ })).toBeNull());
 };
+
+/** `waitFor` advances the fake timers, which the writer and the reader wait on. */
+export const findSavedPhotos = async (device: TestDevice): Promise<SavedPhoto[]> =>
+  await waitFor(() => listSavedPhotos(device));
 
 /** React Native's Jest preset replaces `AppState` with a mock that only records its listeners. */
 export const changeAppState = (status: AppStateStatus): void =>

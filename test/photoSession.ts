@@ -67,8 +67,6 @@ export const countDraftFiles = ({ files }: TestDevice, directory: 'queue' | 'pho
 
 /** Writes the open workbook, and reads its pictures back with an independent reader. */
 export const listSavedPhotos = async ({ files }: TestDevice): Promise<SavedPhoto[]> => {
-  // exceljs never finishes on the fake timers of a screen test.
-  jest.useRealTimers();
   const photos = new Map<string, Uint8Array>();
   for (const [key, bytes] of files) {
     const contentHash = /\/photos\/(\w+)\.jpg$/.exec(key)?.[1];

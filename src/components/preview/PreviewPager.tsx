@@ -1,8 +1,22 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import type { QueuedPhoto } from '@/stores/photoQueueEvents';
 import type { Size } from '@/workbook/drawing';
+
+const ANIMATION_CONFIG = { duration: 200 };
+const SWIPE_THRESHOLD = 10;
+
+/** A released swipe counts as if it had continued at its speed for this long. */
+const PROJECTION_SECONDS = 0.3;
 
 interface PreviewPagerProps {
   photos: readonly QueuedPhoto[];
@@ -11,54 +25,60 @@ interface PreviewPagerProps {
   onPageChange: (pageIndex: number) => void;
 }
 
-/** One swipeable page for each photo. Only the pages near `pageIndex` are mounted. */
+/**
+ * One swipeable page for each photo, of which only `pageIndex` and its neighbors are mounted.
+ * Its position derives from `pageIndex`, so only a swipe changes the page, never a resize or a jump.
+ */
 export const PreviewPager = ({
   photos,
   pageIndex,
   renderPage,
   onPageChange,
 }: PreviewPagerProps): ReactNode => {
-  const listRef = useRef<FlatList<QueuedPhoto>>(null);
-  const scrolledPageIndex = useRef(pageIndex);
-  const window = useWindowDimensions();
-  const [{ width, height }, setPageSize] = useState<Size>({ width: window.width, height: 0 });
+  const [{ width, height }, setPageSize] = useState<Size>({ width: 0, height: 0 });
+  const pageOffset = useSharedValue(pageIndex);
+  const firstIndex = Math.max(pageIndex - 1, 0);
+  const lastIndex = Math.min(pageIndex + 1, photos.length - 1);
 
   useEffect(() => {
-    if (scrolledPageIndex.current === pageIndex) return;
-    scrolledPageIndex.current = pageIndex;
-    listRef.current?.scrollToIndex({ index: pageIndex, animated: false });
-  }, [pageIndex]);
+    const isNearby = Math.abs(pageOffset.get() - pageIndex) <= 1;
+    pageOffset.set(isNearby ? withTiming(pageIndex, ANIMATION_CONFIG) : pageIndex);
+  }, [pageIndex, pageOffset]);
 
-  const handleScroll = (offset: number): void => {
-    const nearestPageIndex = Math.max(Math.round(offset / width), 0);
-    if (nearestPageIndex === scrolledPageIndex.current) return;
-    scrolledPageIndex.current = nearestPageIndex;
-    onPageChange(nearestPageIndex);
-  };
+  const swipeGesture = Gesture.Pan()
+    .activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD])
+    .onUpdate(({ translationX }) => {
+      pageOffset.set(clamp(pageIndex - translationX / width, firstIndex, lastIndex));
+    })
+    .onEnd(({ translationX, velocityX }) => {
+      const distance = translationX + velocityX * PROJECTION_SECONDS;
+      const nextIndex = clamp(Math.round(pageIndex - distance / width), firstIndex, lastIndex);
+      pageOffset.set(withTiming(nextIndex, ANIMATION_CONFIG));
+      scheduleOnRN(onPageChange, nextIndex);
+    });
+  const rowStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: -pageOffset.get() * width }],
+  }));
 
   return (
-    <View className="flex-1" onLayout={({ nativeEvent }) => setPageSize(nativeEvent.layout)}>
-      <FlatList
-        // A new list opens at `initialScrollIndex`, whereas a resized one would keep its offset.
-        key={width}
-        ref={listRef}
-        data={photos}
-        horizontal
-        pagingEnabled
-        initialScrollIndex={pageIndex}
-        initialNumToRender={1}
-        windowSize={3}
-        scrollEventThrottle={16}
-        showsHorizontalScrollIndicator={false}
-        keyExtractor={({ targetIndex }) => String(targetIndex)}
-        getItemLayout={(_data, index) => ({ index, length: width, offset: index * width })}
-        renderItem={({ item, index }) => (
-          <View aria-hidden={index !== pageIndex} style={{ width, height }}>
-            {renderPage(item, { width, height })}
-          </View>
-        )}
-        onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.x)}
-      />
-    </View>
+    <GestureDetector gesture={swipeGesture}>
+      <View
+        className="flex-1 overflow-hidden"
+        onLayout={({ nativeEvent }) => setPageSize(nativeEvent.layout)}
+      >
+        <Animated.View style={[{ flex: 1, width: photos.length * width }, rowStyle]}>
+          {photos.slice(firstIndex, lastIndex + 1).map((photo, offset) => (
+            <View
+              key={photo.id}
+              aria-hidden={firstIndex + offset !== pageIndex}
+              className="absolute"
+              style={{ left: (firstIndex + offset) * width, width, height }}
+            >
+              {renderPage(photo, { width, height })}
+            </View>
+          ))}
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 };

@@ -1,8 +1,12 @@
 import { createJpeg, createOrientedJpeg } from '@test/createJpeg';
 import { tapCell } from '@test/gridGestures';
 import { buildPhotoForm } from '@test/photoForm';
-import { confirmPreview, pickIntoPreview, renderPreview } from '@test/photoScreens';
-import { listSavedPhotos } from '@test/photoSession';
+import {
+  confirmPreview,
+  findSavedPhotos,
+  pickIntoPreview,
+  renderPreview,
+} from '@test/photoScreens';
 import { pressControl, renderWorkbook } from '@test/renderApp';
 import type { TestDevice } from '@test/testDevice';
 import { fireEvent, screen } from 'expo-router/testing-library';
@@ -25,7 +29,7 @@ it('acceptance check 6: a deleted photo returns with Undo', async () => {
 
   fireEvent.press(screen.getByText('Undo'));
   expect(await screen.findByRole('img', { name: PHOTO_NAME })).toBeOnTheScreen();
-  expect(await listSavedPhotos(device)).toMatchObject([{ reference: 'B2' }]);
+  expect(await findSavedPhotos(device)).toMatchObject([{ reference: 'B2' }]);
 });
 
 it("shows the label of the photo's cell", async () => {
@@ -44,7 +48,7 @@ it('replaces the photo', async () => {
   await pressControl('Replace');
   await pickIntoPreview(device, [createJpeg(80)]);
   await confirmPreview();
-  expect(await listSavedPhotos(device)).toMatchObject([{ reference: 'B2', grayLevel: 80 }]);
+  expect(await findSavedPhotos(device)).toMatchObject([{ reference: 'B2', grayLevel: 80 }]);
 });
 
 it('applies a size mode at once', async () => {
