@@ -5,6 +5,7 @@ const { moduleNameMapper, transformIgnorePatterns } = projects[0];
 module.exports = {
   rootDir: '..',
   roots: ['<rootDir>/interop'],
+  testMatch: ['**/*.test.ts'],
   moduleNameMapper,
   transformIgnorePatterns,
   testTimeout,
