@@ -8,6 +8,7 @@ test('unexpected error', async ({ page }) => {
   await openSample(page);
   // The selection bar formats its photo count while it renders.
   await page.evaluate(() => {
+    // eslint-disable-next-line no-extend-native -- The app has no render error of its own to show.
     Number.prototype.toLocaleString = () => {
       throw new RangeError('Incorrect locale information provided');
     };

@@ -14,6 +14,7 @@ import { HomeLayout } from '@/components/home/HomeLayout';
 import { OpenFileButton } from '@/components/home/OpenFileButton';
 import { RecentFileList } from '@/components/home/RecentFileList';
 import { useIncomingFiles, useOpenWorkbook } from '@/components/home/useOpenWorkbook';
+import { useRenderOnNewDay } from '@/components/home/useRenderOnNewDay';
 import { InterruptedOverwriteCards } from '@/components/save/InterruptedOverwriteCards';
 import { useServices } from '@/components/ServicesContext';
 import { useDraftsStore } from '@/stores/drafts.store';
@@ -27,6 +28,7 @@ export const HomeScreen = (): ReactNode => {
   const openWorkbook = useOpenWorkbook();
   useEffect(() => void loadStoredState(services), [services]);
   useIncomingFiles();
+  useRenderOnNewDay();
 
   const openButton = <OpenFileButton onPress={() => openWorkbook(openPickedFile)} />;
   if (!isLoaded) return <HomeLayout footer={openButton} />;

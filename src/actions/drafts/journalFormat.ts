@@ -1,3 +1,4 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { z } from 'zod';
 
 import { parseJson } from '@/helpers/parseJson';
@@ -76,7 +77,7 @@ const isTornLine = (line: string): boolean => parseJson(line, z.unknown()) === n
 
 /** Skips a torn line, and an entry that was written again after a failed append. */
 export const decodeJournal = async (bytes: Uint8Array): Promise<Journal> => {
-  const [headerLine = '', ...lines] = new TextDecoder().decode(bytes).split('\n');
+  const [headerLine = '', ...lines] = legacyHookDecode(bytes).split('\n');
   const header = parseHeader(headerLine);
   const entries: JournalEntry[] = [];
   let hasInvalidEntry = false;

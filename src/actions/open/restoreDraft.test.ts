@@ -3,6 +3,7 @@ import { answerDialog, waitForDialog } from '@test/dialogs';
 import { continueLatestDraft, getLatestDraft, openTestSession, restartApp } from '@test/session';
 import { enterValue, insertShots, readValue, takeShots } from '@test/sessionEdits';
 import type { TestDevice } from '@test/testDevice';
+import { getSheetAt } from '@test/workbooks';
 
 import { undoCommand } from '@/actions/commands/history';
 import { countUnsavedPhotos } from '@/actions/drafts/countUnsavedPhotos';
@@ -12,7 +13,6 @@ import { switchSheet } from '@/actions/sheets/switchSheet';
 import { useDraftsStore } from '@/stores/drafts.store';
 import { getPhotoQueue } from '@/stores/photoQueue.store';
 import { getActiveSheet, getSession, selectIsDirty } from '@/stores/workbook.store';
-import { getSheetAt } from '@test/workbooks';
 
 import { openPickedFile } from './openActions';
 import type { OpenOutcome } from './openOutcome';

@@ -26,7 +26,7 @@ const STORAGE_FULL_DIALOG: DialogRequest<ChoiceId> = {
   title: 'Your phone is out of space',
   message:
     "Cellshot needs room for a working copy of the file. Your file hasn't been changed. Free up some space, then open it again.",
-  icon: 'harddisk-remove',
+  icon: 'alert-circle-outline',
   severity: 'error',
   choices: [{ id: 'close', label: 'Close' }],
 };
