@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text, View } from 'react-native';
+import { Text, useWindowDimensions, View } from 'react-native';
 
 import { useDialogStore } from '@/stores/dialog.store';
 import { colors } from '@/theme/tokens';
@@ -10,10 +10,14 @@ import { DialogCard } from './DialogCard';
 import { Heading } from './Heading';
 import { Icon } from './Icon';
 
+/** In a shorter window, such as a phone in landscape, the message needs the icon's height. */
+const ICON_MIN_WINDOW_HEIGHT = 480;
+
 /** Shows the dialogs that actions request through `showDialog`. */
 export const DialogHost = (): ReactNode => {
   const dialog = useDialogStore((state) => state.pendingDialogs[0]);
   const closeDialog = useDialogStore((state) => state.closeDialog);
+  const hasRoomForIcon = useWindowDimensions().height >= ICON_MIN_WINDOW_HEIGHT;
   if (!dialog) return null;
 
   const buttons = dialog.choices.map(({ id, label, variant }) => (
@@ -27,7 +31,7 @@ export const DialogHost = (): ReactNode => {
     );
   return (
     <DialogCard footer={footer} onDismiss={() => closeDialog(null)}>
-      {dialog.icon && (
+      {hasRoomForIcon && dialog.icon && (
         <Icon name={dialog.icon} size={36} color={colors[dialog.severity ?? 'accent']} />
       )}
       <Heading title={dialog.title} />
