@@ -3,6 +3,7 @@ import './browser.css';
 import './compatibilityClick';
 import './inputFocus';
 import './textInputState';
+import './browserBackButton';
 
 import { registerApp } from '@/registerApp';
 

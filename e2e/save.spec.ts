@@ -32,6 +32,15 @@ const downloadOriginal = async (page: Page): Promise<Buffer> => {
   return (await downloadSharedFile(page)).bytes;
 };
 
+/** `page.goBack` would wait for the navigation, which the app cancels. */
+const pressBrowserBack = async (page: Page): Promise<void> => {
+  const session = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await session.send('Page.getNavigationHistory');
+  const entry = entries[currentIndex - 1];
+  if (!entry) throw new Error(`currentIndex ${currentIndex} has no previous history entry`);
+  await session.send('Page.navigateToHistoryEntry', { entryId: entry.id });
+};
+
 test('acceptance check 11: Save as new with the name "r1" writes r1.xlsx and keeps the original', async ({
   page,
 }) => {
@@ -118,7 +127,7 @@ test('Discard names the photos and leaves no draft', async ({ page }) => {
 test('the system back navigation asks before leaving', async ({ page }) => {
   await openEditedFile(page);
 
-  await page.goBack();
+  await pressBrowserBack(page);
   await getDialogButton(page, 'Cancel').tap();
 
   await expect(page.getByText('Unsaved', { exact: true })).toBeVisible();
