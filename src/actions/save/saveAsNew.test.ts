@@ -1,14 +1,10 @@
-import { buildXlsx } from '@test/buildXlsx';
 import { readSavedText } from '@test/savedText';
 import { getOutcomeCode, openEditedSession, ORIGINAL_URI } from '@test/saveSession';
-import { openTestSession } from '@test/session';
 import { enterValue, listFileKeys } from '@test/sessionEdits';
 
-import { runCommand } from '@/actions/commands/runCommand';
 import { useProgressStore } from '@/stores/progress.store';
 import { useRecentFilesStore } from '@/stores/recentFiles.store';
 import { getSession, selectIsDirty } from '@/stores/workbook.store';
-import { renameSheet } from '@/workbook/commands/sheets';
 
 import { overwriteOriginal } from './overwriteOriginal';
 import { saveAsNew } from './saveAsNew';
@@ -117,15 +113,6 @@ describe('saveAsNew', () => {
 
     expect(getOutcomeCode(await saveAsNew(services, 'r1'))).toBe('storageFull');
     expect(selectIsDirty(getSession())).toBe(true);
-  });
-
-  it('reports a damaged sheet that a rename has to update', async () => {
-    const sheets = [{ name: 'Site' }, { name: 'Damaged' }];
-    const parts = { 'xl/worksheets/sheet2.xml': '<worksheet><sheetData><row><c><f>Site!A1' };
-    const { services } = await openTestSession(await buildXlsx({ sheets, parts }));
-    await runCommand(services, (sheet, workbook) => renameSheet(workbook, sheet.id, 'Yard'));
-
-    expect(getOutcomeCode(await saveAsNew(services, 'r1'))).toBe('unreadablePart');
   });
 
   it('deletes a new file that does not read back the same', async () => {

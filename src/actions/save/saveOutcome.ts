@@ -11,7 +11,6 @@ export type SaveErrorCode =
   | 'overwriteFailed'
   | 'restoreFailed'
   | 'directoryUnwritable'
-  | 'unreadablePart'
   | 'stagingFailed'
   | 'storageFull';
 

@@ -2,7 +2,6 @@ import { getPhotoPath } from '@/actions/storagePaths';
 import type { TaskOptions } from '@/helpers/task';
 import type { Services } from '@/services/services';
 import type { Session } from '@/stores/workbook.store';
-import { FileLimitError, UnsupportedFileError } from '@/workbook/fileErrors';
 import { writeWorkbook } from '@/xlsx/writer/writeWorkbook';
 
 import { classifyError } from './saveOutcome';
@@ -41,7 +40,6 @@ export const stageWorkbook = async (
     }
     return { saveId, path, hash: await storage.computeHash(path), sizeBytes, staleFormulaCount };
   } catch (error) {
-    const isUnreadable = error instanceof UnsupportedFileError || error instanceof FileLimitError;
-    throw classifyError(error, isUnreadable ? 'unreadablePart' : 'stagingFailed');
+    throw classifyError(error, 'stagingFailed');
   }
 };

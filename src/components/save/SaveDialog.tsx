@@ -1,13 +1,11 @@
 import sumBy from 'lodash/sumBy';
 import { type ReactNode, useMemo } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { canOverwrite } from '@/actions/save/overwriteOriginal';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { DialogCard } from '@/components/DialogCard';
 import { Heading } from '@/components/Heading';
-import { RadioCard } from '@/components/RadioCard';
 import { formatCount } from '@/helpers/formatCount';
 import { formatFileSize } from '@/helpers/formatFileSize';
 import type { Session } from '@/stores/workbook.store';
@@ -15,7 +13,7 @@ import { countPhotos, estimateFileSize } from '@/workbook/fileSize';
 import type { Workbook } from '@/workbook/workbook';
 
 import { NewFileFields } from './NewFileFields';
-import { OVERWRITE_UNAVAILABLE_REASONS } from './saveMessages';
+import { SaveModeOptions } from './SaveModeOptions';
 import { SaveNotice } from './SaveNotice';
 import type { SaveFormState } from './useSaveForm';
 
@@ -49,21 +47,7 @@ export const SaveDialog = ({ session, form, onCancel }: SaveDialogProps): ReactN
     <DialogCard onDismiss={dismiss} footer={buttons}>
       <Heading title="Save" subtitle={subtitle} />
       {error && error.code !== 'nameTaken' && <SaveNotice code={error.code} />}
-      <View role="radiogroup" className="gap-2.5">
-        <RadioCard
-          label="Overwrite original"
-          description={OVERWRITE_UNAVAILABLE_REASONS[saveTarget.access] ?? saveTarget.displayName}
-          isSelected={mode === 'overwrite'}
-          disabled={!canOverwrite(saveTarget)}
-          onPress={() => form.setMode('overwrite')}
-        />
-        <RadioCard
-          label="Save as new"
-          description="The original stays as it is"
-          isSelected={mode === 'new'}
-          onPress={() => form.setMode('new')}
-        />
-      </View>
+      <SaveModeOptions saveTarget={saveTarget} form={form} />
       {mode === 'new' && <NewFileFields form={form} />}
     </DialogCard>
   );

@@ -45,11 +45,6 @@ export const SAVE_NOTICES: Record<SaveNoticeCode, { title: string; message: stri
     title: "That folder couldn't be written to",
     message: 'Your work is safe. Tap Change to choose another folder.',
   },
-  unreadablePart: {
-    title: "Part of this workbook can't be read",
-    message:
-      'No file was changed, and your work is safe. If you copied, moved, renamed or deleted a sheet, undo that and save again.',
-  },
   stagingFailed: {
     title: "The workbook couldn't be saved",
     message: 'No file was changed, and your work is safe. Restart Cellshot and try again.',

@@ -9,11 +9,7 @@ import { useSaveStore } from '@/stores/save.store';
 import type { Session } from '@/stores/workbook.store';
 
 /** Save as new would fail in the same way, so a failed overwrite does not fall back to it. */
-const DESTINATION_INDEPENDENT_CODES: SaveErrorCode[] = [
-  'storageFull',
-  'stagingFailed',
-  'unreadablePart',
-];
+const DESTINATION_INDEPENDENT_CODES: SaveErrorCode[] = ['storageFull', 'stagingFailed'];
 
 type SaveMode = 'overwrite' | 'new';
 
