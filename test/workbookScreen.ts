@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
+import { pressControl } from './renderApp';
+
 /** Longer than any debounce or transition of the workbook screen. */
 const SETTLE_TIMEOUT_MS = 300;
 
@@ -7,9 +9,8 @@ const SETTLE_TIMEOUT_MS = 300;
 export const settleActions = (): Promise<void> =>
   act(() => jest.advanceTimersByTimeAsync(SETTLE_TIMEOUT_MS));
 
-/** Unlike `pressControl`, keeps the store updates of an asynchronous action inside `act`. */
-export const pressAndSettle = async (name: string | RegExp, role = 'button'): Promise<void> => {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+export const pressAndSettle = async (name: string | RegExp, role?: string): Promise<void> => {
+  await pressControl(name, role);
   await settleActions();
 };
 
