@@ -3,15 +3,9 @@ import { posix } from 'node:path';
 import type { DocumentPickerResult } from 'expo-document-picker';
 import uniqueId from 'lodash/uniqueId';
 
-import { disk, getCachePath, getDocumentPath, IS_ANDROID, isDirectory } from './disk';
+import { disk, getCachePath, getDocumentPath, IS_ANDROID } from './disk';
 import { NativeDirectory, NativeFile } from './nativeClasses';
-import {
-  getContentUri,
-  getFileUri,
-  getPickedDirectoryUri,
-  type Provider,
-  resolvePath,
-} from './uris';
+import { getContentUri, getFileUri, getPickedDirectoryUri, type Provider } from './uris';
 
 /** What the user will choose in the next pickers. A picker with nothing queued is canceled. */
 export const pickerQueues = {
@@ -42,10 +36,6 @@ export const nativeModule = {
   },
   get cacheDirectory(): string {
     return getFileUri(getCachePath());
-  },
-  info: (uri: string): { exists: boolean; isDirectory: boolean } => {
-    const path = resolvePath(uri);
-    return { exists: disk.files.has(path) || isDirectory(path), isDirectory: isDirectory(path) };
   },
   pickFileAsync: async (): Promise<NativeFile> => {
     const choice = pickerQueues.files.shift();
