@@ -10,7 +10,7 @@ const COLOR_NAMES = ['black', 'blue', 'green', 'cyan', 'red', 'magenta', 'yellow
 /** Reads the red, green and blue values at fractions of the width and the height. */
 type PixelReader = (x: number, y: number) => number[];
 
-export interface JpegSummary {
+interface JpegSummary {
   pixelSize: [width: number, height: number];
   /** The red channel at the center, to the nearest 4, which identifies a `createJpeg` image. */
   grayLevel: number;

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { pickPhotos } from '@/actions/photos/pickPhotos';
 
 import { Button } from '../Button';
-import { StateMessage } from '../workbook/StateMessage';
 import { useServices } from '../ServicesContext';
+import { StateMessage } from '../workbook/StateMessage';
 import { CAMERA_PROBLEMS } from './cameraProblems';
 import type { CameraProblem } from './useCameraSession';
 

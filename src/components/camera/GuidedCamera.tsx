@@ -6,8 +6,8 @@ import type { CameraHandle } from '@/services/camera';
 import type { PhotoQueue } from '@/stores/photoQueueEvents';
 
 import { TargetStrip } from '../photos/TargetStrip';
-import { useIsLandscape } from '../useIsLandscape';
 import { useServices } from '../ServicesContext';
+import { useIsLandscape } from '../useIsLandscape';
 import { CameraControls } from './CameraControls';
 import { CameraProblemNotice } from './CameraProblemNotice';
 import { CameraToolbar, type Lighting } from './CameraToolbar';

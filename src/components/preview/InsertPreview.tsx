@@ -10,8 +10,8 @@ import type { PhotoSize } from '@/workbook/drawing';
 import { getRangeSize } from '@/workbook/geometry';
 
 import { createPhotoSizeInput, parsePhotoSize } from '../photos/photoSizeInput';
-import { useIsLandscape } from '../useIsLandscape';
 import { useServices } from '../ServicesContext';
+import { useIsLandscape } from '../useIsLandscape';
 import { EnlargementOffer } from './EnlargementOffer';
 import { InsertPanel } from './InsertPanel';
 import { PhotoBrowser } from './PhotoBrowser';

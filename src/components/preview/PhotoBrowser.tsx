@@ -9,8 +9,8 @@ import { getRangeSize } from '@/workbook/geometry';
 import type { Sheet } from '@/workbook/workbook';
 
 import { TargetStrip } from '../photos/TargetStrip';
-import { useIsLandscape } from '../useIsLandscape';
 import { useServices } from '../ServicesContext';
+import { useIsLandscape } from '../useIsLandscape';
 import { useKeyboardHeight } from '../useKeyboardHeight';
 import { PreviewHeader } from './PreviewHeader';
 import { PreviewPage } from './PreviewPage';
