@@ -154,6 +154,100 @@ describe('a recent file', () => {
     jest.setSystemTime(new Date().setDate(new Date().getDate() + 1));
 
     changeAppState('active');
+
+    expect(screen.getByText('Yesterday · 2 KB')).toBeOnTheScreen();
+  });
+
+  it('is marked as a copy when the picker returned one', async () => {
+    const device = createTestDevice();
+    device.faults.documentAccess = 'needsDirectory';
+
+    await renderWithRecentFile(device);
+
+    expect(screen.getByText(/ · Copy$/)).toBeOnTheScreen();
+  });
+
+  it('leaves the sample report reachable', async () => {
+    await renderWithRecentFile();
+
+    expect(screen.getByRole('button', { name: 'Try a sample report' })).toBeOnTheScreen();
+  });
+
+  it('reopens on a tap', async () => {
+    await renderWithRecentFile();
+
+    await pressControl(RECENT_FILE_NAME_PATTERN);
+
+    expect(await screen.findByLabelText('Cell reference')).toBeOnTheScreen();
+  });
+
+  it('is removed with a toast when it no longer exists', async () => {
+    const { files } = await renderWithRecentFile();
+    files.delete('Downloads/report.xlsx');
+
+    await pressControl(RECENT_FILE_NAME_PATTERN);
+
+    expect(await screen.findByText(/report\.xlsx no longer exists/)).toBeOnTheScreen();
+    expect(screen.getByText(EMPTY_STATE_TEXT)).toBeOnTheScreen();
+  });
+
+  it('is shared from its menu', async () => {
+    const { services } = await renderWithRecentFile();
+
+    await pressControl('Options for report.xlsx');
+    await pressControl('Share');
+
+    await waitFor(() => expect(services.sharing.shareWorkbook).toHaveBeenCalledTimes(1));
+  });
+
+  it('is removed from its menu', async () => {
+    await renderWithRecentFile();
+
+    await pressControl('Options for report.xlsx');
+    await pressControl('Remove');
+
+    expect(await screen.findByText(EMPTY_STATE_TEXT)).toBeOnTheScreen();
+  });
+});
+
+describe('a draft card', () => {
+  it('names the file and the number of photos', async () => {
+    await renderWithDraft((device) => insertShots(device, 'B1:B2', 2));
+
+    expect(screen.getByText('Unsaved work in report')).toBeOnTheScreen();
+    expect(screen.getByText(/^2 photos · last change today, \d\d:\d\d$/)).toBeOnTheScreen();
+  });
+
+  it('continues in the workbook with unsaved changes', async () => {
+    await renderWithDraft((device) => enterValue(device, 'A1', 'edited'));
+
+    await pressControl('Continue');
+
+    expect(await screen.findByText('Unsaved')).toBeOnTheScreen();
+  });
+
+  it('continues in the camera, with the grid under it', async () => {
+    await renderWithDraft((device) => takeShots(device, 'B1:B5', 2));
+
+    await pressControl('Continue');
+    await pressControl('Close camera');
+    await pressControl('Discard 2 photos');
+
+    expect(await screen.findByLabelText('Cell reference')).toBeOnTheScreen();
+  });
+
+  it('disappears after a confirmed Discard', async () => {
+    await renderWithDraft((device) => enterValue(device, 'A1', 'edited'));
+
+    await pressControl('Discard');
+    const dialog = await waitFor(() => screen.UNSAFE_getByProps({ role: 'dialog' }));
+    fireEvent.press(within(dialog).getByRole('button', { name: 'Discard' }));
+
+    await waitFor(() =>
+      expect(
+        screen.queryByText('Unsaved work in report', { includeHiddenElements: true }),
+      ).not.toBeOnTheScreen(),
+    );
   });
 
   it('asks for an update when a newer version wrote the draft', async () => {
