@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { getCellText } from '@/workbook/displayText';
-import { FileLimitError, UnsupportedFileError } from '@/workbook/fileErrors';
+import { isUnreadableFileError } from '@/workbook/fileErrors';
 import { formatCellReference } from '@/workbook/reference';
 import { getCellSource, loadSheets, type Sheet } from '@/workbook/workbook';
 import { readWorkbook } from '@/xlsx/readWorkbook';
@@ -37,8 +37,9 @@ if (!filePath || extraArguments.length > 0) {
   process.exitCode = 2;
 } else {
   printWorkbook(filePath).catch((error: Error) => {
-    const isRefused = error instanceof UnsupportedFileError || error instanceof FileLimitError;
-    console.error(`${filePath}: ${isRefused ? 'refused: ' : ''}${error.message}`);
+    console.error(
+      `${filePath}: ${isUnreadableFileError(error) ? 'refused: ' : ''}${error.message}`,
+    );
     process.exitCode = 1;
   });
 }

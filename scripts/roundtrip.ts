@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { loadWorkbook } from '@test/workbooks';
 
-import { skipIfUnreadable } from '@/xlsx/writer/package/unreadableParts';
+import { skipIfUnreadable } from '@/workbook/fileErrors';
 
 import { runScenario } from './roundtrip/runScenario';
 import { SCENARIOS } from './roundtrip/scenarios';

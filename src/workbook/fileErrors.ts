@@ -25,6 +25,25 @@ export class FileLimitError extends Error {
   }
 }
 
+/** Whether `error` means that the file, or one of its parts, is damaged or over a limit. */
+export const isUnreadableFileError = (error: unknown): boolean =>
+  error instanceof UnsupportedFileError || error instanceof FileLimitError;
+
+/**
+ * Resolves to undefined when `read` rejects because a part is unreadable. Such a part is saved with
+ * its original bytes, so that it cannot keep the user's edits from being saved.
+ */
+export const skipIfUnreadable = async <Result>(
+  read: Promise<Result>,
+): Promise<Result | undefined> => {
+  try {
+    return await read;
+  } catch (error) {
+    if (isUnreadableFileError(error)) return undefined;
+    throw error;
+  }
+};
+
 export const assertFileSize = (sizeBytes: number): void => {
   if (sizeBytes <= MAX_FILE_BYTES) return;
   const message = `sizeBytes ${sizeBytes} exceeds MAX_FILE_BYTES ${MAX_FILE_BYTES}`;

@@ -4,7 +4,7 @@ import type { CellContent } from './cell';
 import type { Anchor, PhotoFile, PhotoSize, Picture } from './drawing';
 import type { PatchEntry, SheetPatch, WorkbookPatch } from './patch';
 import type { Range } from './range';
-import type { BorderStyle, CellFormat } from './style';
+import { BORDER_SIDES, BORDER_STYLES, type CellFormat } from './style';
 
 export const rangeSchema: z.ZodType<Range> = z.object({
   firstRow: z.int(),
@@ -52,7 +52,7 @@ const contentSchema: z.ZodType<CellContent> = z.looseObject({
 });
 
 const borderSchema = z.object({
-  style: z.custom<BorderStyle>((style) => typeof style === 'string'),
+  style: z.enum(BORDER_STYLES),
   color: z.string(),
 });
 
@@ -61,9 +61,7 @@ const cellStyleSchema = z.looseObject({
   fontColor: z.string().optional(),
   fillColor: z.string().nullish(),
   wrap: z.boolean().optional(),
-  borders: z
-    .partialRecord(z.enum(['top', 'bottom', 'left', 'right']), borderSchema.nullable())
-    .optional(),
+  borders: z.partialRecord(z.enum(BORDER_SIDES), borderSchema.nullable()).optional(),
 });
 
 const formatSchema: z.ZodType<CellFormat> = z.looseObject({

@@ -1,7 +1,9 @@
 /** An upper-case `#RRGGBB` string. */
 export type HexColor = string;
 
-export type BorderSide = 'top' | 'bottom' | 'left' | 'right';
+export const BORDER_SIDES = ['top', 'bottom', 'left', 'right'] as const;
+
+export type BorderSide = (typeof BORDER_SIDES)[number];
 
 /** ST_BorderStyle of ECMA-376, without `none`. */
 export const BORDER_STYLES = [

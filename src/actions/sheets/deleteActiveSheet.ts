@@ -3,7 +3,7 @@ import type { Services } from '@/services/services';
 import { requestConfirmation, showAlert } from '@/stores/dialog.store';
 import { getActiveSheet, getSession } from '@/stores/workbook.store';
 import { deleteSheet } from '@/workbook/commands/sheets';
-import { FileLimitError, UnsupportedFileError } from '@/workbook/fileErrors';
+import { isUnreadableFileError } from '@/workbook/fileErrors';
 import { countPhotos } from '@/workbook/fileSize';
 import type { Sheet } from '@/workbook/workbook';
 import { findSheetReferrer } from '@/xlsx/writer/findSheetReferrer';
@@ -22,7 +22,7 @@ const findDependencyMessage = async (sheet: Sheet): Promise<string | null> => {
     });
     return referrerName && `“${referrerName}” uses its cells, and would show errors without it.`;
   } catch (error) {
-    if (!(error instanceof UnsupportedFileError || error instanceof FileLimitError)) throw error;
+    if (!isUnreadableFileError(error)) throw error;
     return "Another sheet can't be read, and it may use this one's cells.";
   }
 };

@@ -1,7 +1,11 @@
 import type { Cell, CellContent } from '../cell';
-import type { BorderSide, CellFormat, CellStyle, ResolvedStyle, StyleSource } from '../style';
-
-const BORDER_SIDES: readonly BorderSide[] = ['top', 'bottom', 'left', 'right'];
+import {
+  BORDER_SIDES,
+  type CellFormat,
+  type CellStyle,
+  type ResolvedStyle,
+  type StyleSource,
+} from '../style';
 
 /** The properties of `style` that differ from `original`. */
 const diffStyle = (original: ResolvedStyle, style: CellStyle): CellStyle => {

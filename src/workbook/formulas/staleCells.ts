@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy';
 
 import { yieldWhenDue } from '@/helpers/task';
 
-import { FileLimitError, UnsupportedFileError } from '../fileErrors';
+import { skipIfUnreadable } from '../fileErrors';
 import { type CellPosition, containsCell, forEachCell, getFirstCell } from '../range';
 import { getSheet, type Workbook } from '../workbook';
 import { isContentEdited, listContentEdits } from './contentEdits';
@@ -69,17 +69,13 @@ const markDependents = (traversal: Traversal, cell: SheetCell): void => {
   }
 };
 
-/** A sheet that cannot be read is saved with its original bytes, so it must not block saving. */
 const loadReadableIndexes = async (workbook: Workbook): Promise<FormulaIndex[]> => {
   const indexes: FormulaIndex[] = [];
   for (const sheet of workbook.sheets) {
-    try {
-      indexes.push(await getFormulaIndex(workbook, sheet));
-    } catch (error) {
-      if (!(error instanceof UnsupportedFileError || error instanceof FileLimitError)) throw error;
-    }
+    const index = await skipIfUnreadable(getFormulaIndex(workbook, sheet));
+    if (index && index.formulas.length > 0) indexes.push(index);
   }
-  return indexes.filter(({ formulas }) => formulas.length > 0);
+  return indexes;
 };
 
 const hasOriginalSheetOrder = ({ sheets, source }: Workbook): boolean =>

@@ -2,10 +2,10 @@ import { crc32 } from '@exodus/bytes/crc.js';
 import groupBy from 'lodash/groupBy';
 
 import type { MediaReference } from '@/workbook/drawing';
+import { skipIfUnreadable } from '@/workbook/fileErrors';
 
 import { getPartDirectory } from '../../partPaths';
 import type { ZipPackage } from '../../zip/zipPackage';
-import { skipIfUnreadable } from '../package/unreadableParts';
 import type { SaveContext } from '../saveContext';
 
 export type PhotoReader = (contentHash: string) => Promise<Uint8Array>;

@@ -1,3 +1,5 @@
+import { skipIfUnreadable } from '@/workbook/fileErrors';
+
 import { CONTENT_TYPES_PATH } from '../../contentTypes';
 import { getRelationshipsPath } from '../../partPaths';
 import type { OutputPart } from '../../zip/writePackage';
@@ -8,7 +10,6 @@ import { ContentTypeList } from './ContentTypeList';
 import { PathAllocator } from './PathAllocator';
 import { readRelationshipList, RelationshipList } from './RelationshipList';
 import { encodeTextPart } from './textPart';
-import { skipIfUnreadable } from './unreadableParts';
 
 type PendingPart = OutputPart | { kind: 'text'; text: string };
 

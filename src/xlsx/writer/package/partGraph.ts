@@ -1,7 +1,7 @@
 import { yieldWhenDue } from '@/helpers/task';
+import { skipIfUnreadable } from '@/workbook/fileErrors';
 
 import type { OutputPackage } from './OutputPackage';
-import { skipIfUnreadable } from './unreadableParts';
 
 /** Relationship types whose targets several sheets may share. Any other belongs to one sheet. */
 const SHARED_PART_TYPES = new Set([

@@ -1,4 +1,5 @@
 import { yieldWhenDue } from '@/helpers/task';
+import { skipIfUnreadable } from '@/workbook/fileErrors';
 import type { Sheet } from '@/workbook/workbook';
 
 import type { XlsxSheetSource } from '../../xlsxSource';
@@ -8,7 +9,6 @@ import { findSection, scanPart } from '../../xml/sectionedPart';
 import type { TextMapper } from '../markup/elements';
 import { SectionEditor } from '../markup/SectionEditor';
 import { listOwnedParts } from '../package/partGraph';
-import { skipIfUnreadable } from '../package/unreadableParts';
 import { getOriginalTab, type SaveContext } from '../saveContext';
 
 const SHEET_SECTION_ORDER = `sheetPr dimension sheetViews sheetFormatPr cols sheetData sheetCalcPr

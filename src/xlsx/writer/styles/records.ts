@@ -1,4 +1,4 @@
-import type { Border, BorderSide, CellStyle, HexColor } from '@/workbook/style';
+import { type Border, BORDER_SIDES, type CellStyle, type HexColor } from '@/workbook/style';
 
 import { setAttribute } from '../../xml/edit';
 import { findChild, getPrefix } from '../../xml/query';
@@ -9,7 +9,6 @@ const FONT_CHILD_ORDER = 'b i strike condense extend outline shadow u vertAlign 
   ' ',
 );
 const BORDER_CHILD_ORDER = ['start', 'end', 'left', 'right', 'top', 'bottom'];
-const BORDER_SIDES: readonly BorderSide[] = ['left', 'right', 'top', 'bottom'];
 const STRICT_EDGE_NAMES = { left: 'start', right: 'end', top: 'top', bottom: 'bottom' };
 const SYSTEM_FOREGROUND_COLOR_INDEX = 64;
 

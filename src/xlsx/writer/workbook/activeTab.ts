@@ -2,12 +2,12 @@ import clamp from 'lodash/clamp';
 import without from 'lodash/without';
 
 import { yieldWhenDue } from '@/helpers/task';
+import { skipIfUnreadable } from '@/workbook/fileErrors';
 import { BYTES_PER_MEGABYTE } from '@/workbook/limits';
 
 import { parseBoolean } from '../../xml/query';
 import { readAttribute, replaceAttributeValues, withAttributes } from '../markup/attributes';
 import { listStartTags, replaceStartTags, withContent } from '../markup/elements';
-import { skipIfUnreadable } from '../package/unreadableParts';
 import type { SaveContext } from '../saveContext';
 import type { SheetPart } from '../sheet/SheetPart';
 import { isSheetListChanged } from './sheetList';

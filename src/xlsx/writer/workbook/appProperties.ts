@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk';
 
+import { skipIfUnreadable } from '@/workbook/fileErrors';
 import { translateFormula } from '@/workbook/formulas/translateFormula';
 import type { Workbook } from '@/workbook/workbook';
 
@@ -8,7 +9,6 @@ import { escapeXml } from '../../xml/escape';
 import { findChild, getChildElements, getPrefix, getText } from '../../xml/query';
 import { buildXmlDocument, type XmlElement } from '../../xml/tree';
 import { createElementFactory } from '../markup/treeEdits';
-import { skipIfUnreadable } from '../package/unreadableParts';
 import type { SaveContext } from '../saveContext';
 
 /**
