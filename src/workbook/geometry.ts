@@ -10,7 +10,9 @@ import { convertColumnWidthToPixels, convertPointsToPixels } from './units';
 import { EMPTY_OVERLAY, getCellSource, type Overlay, type Sheet } from './workbook';
 
 export const isRowHidden = (sheet: Sheet, row: number): boolean => {
-  const properties = getCellSource(sheet).rowProperties.get(row);
+  const { rowProperties, visibleRowEnd } = getCellSource(sheet);
+  if (row >= visibleRowEnd) return true;
+  const properties = rowProperties.get(row);
   return properties !== undefined && (properties.isHidden || properties.height === 0);
 };
 

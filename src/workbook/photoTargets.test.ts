@@ -6,7 +6,19 @@ import { countPhotoTargets, listPhotoTargets } from './photoTargets';
 const HIDDEN_ROW_XML = '<row r="2" hidden="1"/>';
 const HIDDEN_COLUMN_XML = '<cols><col min="2" max="2" width="9" hidden="1"/></cols>';
 
+const ZERO_HEIGHT_SHEET = {
+  beforeDataXml: '<sheetFormatPr defaultRowHeight="15" zeroHeight="1"/>',
+  rowsXml: '<row r="1"/><row r="3"/>',
+};
+
 describe.each([
+  ['only the stored rows of a sheet with zeroHeight', ZERO_HEIGHT_SHEET, 'A1:A5', 'A1 A3'],
+  [
+    'all rows when zeroHeight would leave none',
+    { ...ZERO_HEIGHT_SHEET, rowsXml: '' },
+    'A1:A2',
+    'A1 A2',
+  ],
   ['a rectangle, in row-major order', {}, 'A1:B2', 'A1 B1 A2 B2'],
   ['several ranges, in row-major order', {}, 'C1:C2 A1:A2', 'A1 C1 A2 C2'],
   ['overlapping ranges, each once', {}, 'A1:B1 B1:C1', 'A1 B1 C1'],

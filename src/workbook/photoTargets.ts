@@ -3,7 +3,7 @@ import { listHiddenRows } from './hiddenRows';
 import { findOverlappingMerges, getCellArea } from './merges';
 import { countRows, intersectRanges, type Range } from './range';
 import { getDisjointRanges, splitIntoRowBands } from './rangeUnion';
-import type { Sheet } from './workbook';
+import { getCellSource, type Sheet } from './workbook';
 
 const listVisibleColumns = (sheet: Sheet, range: Range): number[] => {
   const columns: number[] = [];
@@ -13,9 +13,14 @@ const listVisibleColumns = (sheet: Sheet, range: Range): number[] => {
   return columns;
 };
 
+const countVisibleRows = (sheet: Sheet, range: Range): number => {
+  const lastRow = Math.min(range.lastRow, getCellSource(sheet).visibleRowEnd - 1);
+  const clippedRange = { ...range, lastRow };
+  return Math.max(0, countRows(clippedRange) - listHiddenRows(sheet, clippedRange).length);
+};
+
 const countVisibleCells = (sheet: Sheet, range: Range): number =>
-  (countRows(range) - listHiddenRows(sheet, range).length) *
-  listVisibleColumns(sheet, range).length;
+  countVisibleRows(sheet, range) * listVisibleColumns(sheet, range).length;
 
 /** The first `maxCount` visible cells and merged areas of `ranges`, each once, in row-major order. */
 export const listPhotoTargets = (

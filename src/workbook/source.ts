@@ -85,7 +85,7 @@ export interface SheetView {
 }
 
 export interface SourceFormula extends CellPosition {
-  /** As `Formula.text`, with a shared formula already shifted to this cell. */
+  /** As `Formula.text`, with a shared formula shifted to this cell. It is empty for a data table. */
   text: string;
 }
 
@@ -96,8 +96,10 @@ export interface CellSource {
   columnCount: number;
   /** Parses `row` on the first request, and returns the same object afterwards. */
   getRowCells: (row: number) => RowCells;
-  /** The rows that have a height, a style or the hidden flag, in ascending order. */
+  /** The rows that have a height or a style, or are hidden, in ascending order. */
   rowProperties: ReadonlyMap<number, RowProperties>;
+  /** The index from which all rows are hidden. It is `MAX_ROW_COUNT` unless `zeroHeight` is set. */
+  visibleRowEnd: number;
   /** The indexes of all stored rows, in ascending order. */
   storedRows: readonly number[];
   /** In ascending order, without overlaps. */

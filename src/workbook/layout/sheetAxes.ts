@@ -8,7 +8,7 @@ import {
   getRowHeight,
   getStoredRowHeight,
 } from '../geometry';
-import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../limits';
+import { MAX_COLUMN_COUNT } from '../limits';
 import { type CellPosition, createRange, type Range } from '../range';
 import { convertPointsToPixels } from '../units';
 import { EMPTY_OVERLAY, getCellSource, type Sheet } from '../workbook';
@@ -53,9 +53,9 @@ const createSparseAxis = (
 };
 
 const createRowAxis = (sheet: Sheet): Axis => {
-  const { rowProperties, defaultRowHeight } = getCellSource(sheet);
+  const { rowProperties, defaultRowHeight, visibleRowEnd } = getCellSource(sheet);
   return createSparseAxis(
-    { count: MAX_ROW_COUNT, defaultSize: convertPointsToPixels(defaultRowHeight) },
+    { count: visibleRowEnd, defaultSize: convertPointsToPixels(defaultRowHeight) },
     [...rowProperties.keys(), ...sheet.overlay.rowHeights.keys()],
     (row) => getStoredRowHeight(sheet, row),
   );

@@ -1,3 +1,4 @@
+import { resolveRowVisibility } from './rowVisibility';
 import memoize from 'lodash/memoize';
 import once from 'lodash/once';
 
@@ -89,13 +90,13 @@ export const readCellSource = async (
   return {
     ...(await readSheetSections(part)),
     ...createCellReaders({ part, rows, rangeFormulas }, parts),
+    ...resolveRowVisibility(rows, parseSection(part, 'sheetFormatPr')),
     part,
     rows,
     rangeFormulas,
     drawing,
     rowCount: rows.rowCount,
     columnCount: rows.columnCount,
-    rowProperties: rows.properties,
     storedRows: rows.storedRows,
     pictures: drawing?.pictures ?? [],
     shapes: [...controls, ...(drawing?.shapes ?? [])],

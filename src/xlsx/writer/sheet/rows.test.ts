@@ -121,3 +121,9 @@ it('raises a stored automatic height that typed lines no longer fit', async () =
   const xml = await saveSheetXml(applyCellValue(workbook, 'A1', 'a\nb\nc'));
   expect(xml).toContain('<row r="1" ht="45">');
 });
+
+it('keeps a row hidden that only zeroHeight hid before it was stored', async () => {
+  const beforeDataXml = '<sheetFormatPr defaultRowHeight="15" zeroHeight="1"/>';
+  const workbook = await buildWorkbook({ sheets: [{ beforeDataXml, rowsXml: '<row r="1"/>' }] });
+  expect(await saveSheetXml(applyCellValue(workbook, 'A2', 7))).toContain('<row hidden="1" r="2">');
+});

@@ -2,7 +2,7 @@ import sortedIndexBy from 'lodash/sortedIndexBy';
 
 import { yieldWhenDue } from '@/helpers/task';
 import type { CellEdit } from '@/workbook/cell';
-import { getRowHeight, isStoredRowHeightOutdated } from '@/workbook/geometry';
+import { getRowHeight, isRowHidden, isStoredRowHeightOutdated } from '@/workbook/geometry';
 import type { CellPosition } from '@/workbook/range';
 import { formatCellReference } from '@/workbook/reference';
 import { getInheritedFormat } from '@/workbook/sheetCells';
@@ -71,8 +71,11 @@ const buildRow = (context: RowContext, row: number, rowXmls: readonly string[]):
   return joinRow({ emptyRowXml: withAttributes(emptyRowXml, attributes), cells });
 };
 
-const buildNewRow = (context: RowContext, row: number): string =>
-  buildRow(context, row, [`<${context.editor.prefix}row/>`]);
+/** `zeroHeight` no longer hides a row once it is stored. */
+const buildNewRow = (context: RowContext, row: number): string => {
+  const hidden = isRowHidden(context.sheet, row) ? 1 : undefined;
+  return buildRow(context, row, [withAttributes(`<${context.editor.prefix}row/>`, { hidden })]);
+};
 
 const listChangedRows = ({ sheet: { overlay }, staleColumns }: RowContext): number[] => {
   const rows = [
