@@ -4,6 +4,8 @@ import { BYTES_PER_MEGABYTE, MAX_FILE_BYTES } from './limits';
 export const MAX_PART_BYTES = 200 * BYTES_PER_MEGABYTE;
 export const MAX_PART_COUNT = 20_000;
 export const MAX_XML_DEPTH = 100;
+/** Excel offers to repair a file that has more cell formats than this. */
+export const MAX_CELL_FORMAT_COUNT = 65_490;
 
 /** The file is not an .xlsx package, is encrypted, or has a damaged part. */
 export class UnsupportedFileError extends Error {
@@ -22,6 +24,14 @@ export class FileLimitError extends Error {
     super(message);
     this.name = 'FileLimitError';
     this.limit = limit;
+  }
+}
+
+/** The edited workbook cannot be saved, because it needs too many cell formats. */
+export class CellFormatLimitError extends Error {
+  constructor(styleIndex: number) {
+    super(`styleIndex ${styleIndex} must be below MAX_CELL_FORMAT_COUNT ${MAX_CELL_FORMAT_COUNT}`);
+    this.name = 'CellFormatLimitError';
   }
 }
 

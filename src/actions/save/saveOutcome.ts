@@ -12,6 +12,7 @@ export type SaveErrorCode =
   | 'restoreFailed'
   | 'directoryUnwritable'
   | 'stagingFailed'
+  | 'tooManyFormats'
   | 'storageFull';
 
 export class SaveError extends Error {

@@ -1,3 +1,4 @@
+import { CellFormatLimitError } from '@/workbook/fileErrors';
 import { getPhotoPath } from '@/actions/storagePaths';
 import type { TaskOptions } from '@/helpers/task';
 import type { Services } from '@/services/services';
@@ -40,6 +41,7 @@ export const stageWorkbook = async (
     }
     return { saveId, path, hash: await storage.computeHash(path), sizeBytes, staleFormulaCount };
   } catch (error) {
-    throw classifyError(error, 'stagingFailed');
+    const code = error instanceof CellFormatLimitError ? 'tooManyFormats' : 'stagingFailed';
+    throw classifyError(error, code);
   }
 };

@@ -49,6 +49,10 @@ export const SAVE_NOTICES: Record<SaveNoticeCode, { title: string; message: stri
     title: "The workbook couldn't be saved",
     message: 'No file was changed, and your work is safe. Restart Cellshot and try again.',
   },
+  tooManyFormats: {
+    title: 'Too many different cell formats',
+    message: 'Excel allows 65,490 in a workbook. Undo some formatting or borders, then save again.',
+  },
   storageFull: {
     title: 'Not enough space to save',
     message: 'No file was changed, and your work is safe. Free up some space, then try again.',

@@ -51,6 +51,12 @@ export class RecordList {
     });
   }
 
+  /** Appends copies of `record` until `index` is in range. */
+  padRecords(index: number, record: XmlElement): void {
+    const xml = buildXml(record);
+    while (this.recordXmls.length <= index) this.recordXmls.push(xml);
+  }
+
   /** Keeps `addRecord` from returning `index`. */
   excludeRecord(index: number): void {
     this.excludedIndexes.add(index);

@@ -1,3 +1,6 @@
+import max from 'lodash/max';
+import { CellFormatLimitError, MAX_CELL_FORMAT_COUNT } from '@/workbook/fileErrors';
+import { createAttributePattern } from '../../xml/markup';
 import { type CellFormat, type CellStyle, DEFAULT_STYLE } from '@/workbook/style';
 
 import { setAttribute } from '../../xml/edit';
@@ -11,14 +14,13 @@ import { editBorder, editFill, editFont, setWrapText } from './records';
 /** A font, fill or border: a record that an `xf` refers to by index. */
 interface Component {
   records: RecordList;
+  /** Displays as an index that is out of range does. */
+  blankRecord: XmlElement;
   properties: readonly (keyof CellStyle)[];
   indexAttribute: string;
   applyAttribute: string;
   editRecord: (record: XmlElement, overrides: CellStyle) => void;
 }
-
-/** Excel offers to repair a file that has more cell formats than this. */
-const MAX_CELL_FORMAT_COUNT = 65_490;
 
 const createComponents = (editor: SectionEditor, isStrict: boolean): Component[] => {
   const create = createElementFactory(editor.prefix);
@@ -32,6 +34,7 @@ const createComponents = (editor: SectionEditor, isStrict: boolean): Component[]
   return [
     {
       records: new RecordList(editor, 'fonts', [font]),
+      blankRecord: create('font'),
       properties: ['bold', 'fontColor'],
       indexAttribute: 'fontId',
       applyAttribute: 'applyFont',
@@ -39,6 +42,7 @@ const createComponents = (editor: SectionEditor, isStrict: boolean): Component[]
     },
     {
       records: fills,
+      blankRecord: createFill('none'),
       properties: ['fillColor'],
       indexAttribute: 'fillId',
       applyAttribute: 'applyFill',
@@ -46,12 +50,26 @@ const createComponents = (editor: SectionEditor, isStrict: boolean): Component[]
     },
     {
       records: new RecordList(editor, 'borders', [create('border')]),
+      blankRecord: create('border'),
       properties: ['borders'],
       indexAttribute: 'borderId',
       applyAttribute: 'applyBorder',
       editRecord: (border, overrides) => editBorder(border, overrides, isStrict),
     },
   ];
+};
+
+/** Some producers refer to records that they do not write. No new record may take such an index. */
+const padReferencedRecords = (
+  { records, blankRecord, indexAttribute }: Component,
+  cellXfsXml: string,
+): void => {
+  const pattern = new RegExp(createAttributePattern(indexAttribute), 'g');
+  const indexes = Array.from(cellXfsXml.matchAll(pattern), (match) => Number(match[1]));
+  records.padRecords(
+    max(indexes.filter((index) => index < MAX_CELL_FORMAT_COUNT)) ?? 0,
+    blankRecord,
+  );
 };
 
 /** Turns cell formats into `cellXfs` indexes, by cloning and changing the original records. */
@@ -65,6 +83,8 @@ export class StyleTable {
     const defaultXf = createElementFactory(editor.prefix)('xf', attributes);
     this.components = createComponents(editor, isStrict);
     this.cellXfs = new RecordList(editor, 'cellXfs', [defaultXf]);
+    const cellXfsXml = editor.getSections('cellXfs');
+    for (const component of this.components) padReferencedRecords(component, cellXfsXml);
   }
 
   /** In schema order. */
@@ -94,6 +114,6 @@ export class StyleTable {
     if (overrides.wrap !== undefined) setWrapText(xf, overrides.wrap);
     const index = this.cellXfs.addRecord(xf);
     if (index < MAX_CELL_FORMAT_COUNT) return index;
-    throw new Error(`style index ${index} exceeds MAX_CELL_FORMAT_COUNT ${MAX_CELL_FORMAT_COUNT}`);
+    throw new CellFormatLimitError(index);
   }
 }

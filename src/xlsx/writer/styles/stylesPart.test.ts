@@ -1,3 +1,4 @@
+import { CellFormatLimitError } from '@/workbook/fileErrors';
 import { listChangedPaths, saveParts, SHEET_PATH } from '@test/savedParts';
 import { readFirstSheet } from '@test/savedText';
 import { saveWorkbook } from '@test/saveWorkbook';
@@ -95,4 +96,21 @@ it('adds the styles part to a file that has none', async () => {
   ).toMatchObject({
     font: { bold: true, name: 'Calibri', size: 11 },
   });
+});
+
+it('does not give a new font an index that other cells already refer to', async () => {
+  const workbook = await buildWorkbook({
+    stylesXml: '<fonts><font><sz val="10"/></font></fonts><cellXfs><xf/><xf fontId="1"/></cellXfs>',
+  });
+  const saved = await saveParts(editRanges(formatCells, workbook, 'A1', { bold: true }));
+  expect(saved[STYLES_PATH]).toContain('</font><font/><font><b/><sz val="10"/></font></fonts>');
+});
+
+it('rejects a save that needs more than 65,490 cell formats', async () => {
+  const workbook = await buildWorkbook({
+    stylesXml: `<cellXfs>${'<xf/>'.repeat(65_490)}</cellXfs>`,
+  });
+  await expect(
+    saveWorkbook(editRanges(formatCells, workbook, 'A1', { bold: true })),
+  ).rejects.toThrow(CellFormatLimitError);
 });
