@@ -1,3 +1,4 @@
+import { skipIfUnreadable } from './fileErrors';
 import type { CellEdit } from './cell';
 import type { Picture } from './drawing';
 import type { Range } from './range';
@@ -76,6 +77,10 @@ export const getSheet = (workbook: Workbook, sheetId: string): Sheet => {
 export const getVisibleSheets = (workbook: Workbook): Sheet[] =>
   workbook.sheets.filter((sheet) => !sheet.source.isHidden);
 
+export const isSheetCopy = (sheet: Sheet): boolean => sheet.id !== sheet.source.id;
+
+export const isSheetRenamed = (sheet: Sheet): boolean => sheet.name !== sheet.source.name;
+
 export const isSheetLoaded = (sheet: Sheet): boolean => sheet.source.cellSource !== null;
 
 export const getCellSource = (sheet: Sheet): CellSource => {
@@ -87,4 +92,13 @@ export const getCellSource = (sheet: Sheet): CellSource => {
 /** Loads `sheets` one at a time, which bounds the memory in use while inflating. */
 export const loadSheets = async (sheets: readonly Sheet[]): Promise<void> => {
   for (const sheet of sheets) await sheet.source.load();
+};
+
+/** Loads the sheets up to the first one that is damaged or over a limit. */
+export const findUnreadableSheet = async ({ sheets }: Workbook): Promise<Sheet | undefined> => {
+  for (const sheet of sheets) {
+    await skipIfUnreadable(sheet.source.load());
+    if (!isSheetLoaded(sheet)) return sheet;
+  }
+  return undefined;
 };

@@ -23,6 +23,8 @@ export interface FormulaIndex {
   unresolvedFormulas: IndexedFormula[];
   /** The formulas with a three-dimensional reference, whose precedents depend on the tab order. */
   sheetSpanFormulas: IndexedFormula[];
+  /** The formulas that read the name or position of their sheet. */
+  sheetTabFormulas: IndexedFormula[];
 }
 
 interface CachedIndex {
@@ -33,9 +35,10 @@ interface CachedIndex {
 const indexCache = new WeakMap<SheetSource, Map<string, CachedIndex>>();
 
 const addFormula = (index: FormulaIndex, formula: IndexedFormula): void => {
-  const { references, isIncomplete } = formula.precedents;
+  const { references, isIncomplete, readsSheetTab } = formula.precedents;
   index.formulas.push(formula);
   if (isIncomplete) index.unresolvedFormulas.push(formula);
+  if (readsSheetTab) index.sheetTabFormulas.push(formula);
   if (references.some(({ hasSheetSpanChanged }) => hasSheetSpanChanged !== undefined)) {
     index.sheetSpanFormulas.push(formula);
   }
@@ -59,6 +62,7 @@ const buildFormulaIndex = async (workbook: Workbook, sheet: Sheet): Promise<Form
     dependents: new Map(),
     unresolvedFormulas: [],
     sheetSpanFormulas: [],
+    sheetTabFormulas: [],
   };
   for (const { text, ...position } of await cellSource.listFormulas()) {
     const precedents = findPrecedents({ workbook, sheet, position }, text);

@@ -8,7 +8,12 @@ export interface Precedents {
   references: ResolvedCells[];
   /** True when the formula may also read cells that only evaluating it would reveal. */
   isIncomplete: boolean;
+  /** True when the result depends on the name or position of the formula's sheet. */
+  readsSheetTab: boolean;
 }
+
+/** `CELL("filename")`, the usual way to show a sheet's name in its title, `SHEET` and `SHEETS`. */
+export const SHEET_TAB_FUNCTION_PATTERN = /\bCELL\(\s*"filename"|\bSHEETS?\(/i;
 
 const DYNAMIC_REFERENCE_FUNCTIONS = new Set(['INDIRECT', 'OFFSET']);
 const RESIZING_FUNCTION_PATTERN = /\b(SUMIF|AVERAGEIF)\(/i;
@@ -45,6 +50,16 @@ const resizeSumRanges = (
   return resizedReferences;
 };
 
+const addNamePrecedents = (
+  precedents: Precedents,
+  { references, isIncomplete, readsSheetTab }: Precedents,
+): void => {
+  precedents.references.push(...references);
+  // A relative reference in a defined name moves with the cell that uses the name.
+  precedents.isIncomplete ||= isIncomplete || references.some(({ isRelative }) => isRelative);
+  precedents.readsSheetTab ||= readsSheetTab;
+};
+
 /** `enclosingFormulas` are the defined names being expanded, which stops a circular definition. */
 export const findPrecedents = (
   scope: CellScope,
@@ -52,19 +67,22 @@ export const findPrecedents = (
   enclosingFormulas: string[] = [],
 ): Precedents => {
   const tokens = tokenize(text);
-  const precedents: Precedents = { references: [], isIncomplete: tokens.some(isDynamicReference) };
+  const precedents: Precedents = {
+    references: [],
+    isIncomplete: tokens.some(isDynamicReference),
+    readsSheetTab: SHEET_TAB_FUNCTION_PATTERN.test(text),
+  };
   const cellsByToken = new Map<Token, ResolvedCells>();
-  for (const token of tokens.filter(isReference)) {
+  for (const token of tokens) {
+    if (!isReference(token) && !isFunction(token)) continue;
     const reference = resolveReference(scope, token);
     if (reference?.kind === 'cells') cellsByToken.set(token, reference);
     else if (reference && !enclosingFormulas.includes(reference.formula)) {
-      const { references, isIncomplete } = findPrecedents(reference.scope, reference.formula, [
-        ...enclosingFormulas,
-        reference.formula,
-      ]);
-      precedents.references.push(...references);
-      // A relative reference in a defined name moves with the cell that uses the name.
-      precedents.isIncomplete ||= isIncomplete || references.some(({ isRelative }) => isRelative);
+      const { scope: nameScope, formula } = reference;
+      addNamePrecedents(
+        precedents,
+        findPrecedents(nameScope, formula, [...enclosingFormulas, formula]),
+      );
     }
   }
   precedents.references.push(...cellsByToken.values());

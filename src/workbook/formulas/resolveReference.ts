@@ -1,4 +1,5 @@
 import {
+  isFunction,
   parseA1Ref,
   parseStructRef,
   type RangeA1,
@@ -35,13 +36,13 @@ export interface ResolvedCells {
   hasSheetSpanChanged?: boolean;
 }
 
-export interface ResolvedName {
+interface ResolvedName {
   kind: 'definedName';
   formula: string;
   scope: CellScope;
 }
 
-export type ResolvedReference = ResolvedCells | ResolvedName;
+type ResolvedReference = ResolvedCells | ResolvedName;
 
 const convertRange = ({ top, left, bottom, right }: RangeA1): Range => ({
   firstRow: top ?? 0,
@@ -95,16 +96,16 @@ const resolveTable = (scope: CellScope, text: string): ResolvedCells | null => {
 };
 
 /** On a copied sheet, a name that refers to the source sheet denotes the copy, as in Excel. */
-const resolveName = (
+const resolveDefinedName = (
   scope: CellScope,
   name: string,
   sheetName?: string,
-): ResolvedReference | null => {
+): ResolvedName | null => {
   const { workbook } = scope;
   const source =
     sheetName === undefined ? scope.sheet.source : findSheetSource(workbook, sheetName);
   const definedName = source && findDefinedName(workbook, name, source.id);
-  if (!definedName) return resolveTable(scope, `${name}[]`);
+  if (!definedName) return null;
   const sheet =
     sheetName === undefined ? scope.sheet : findSheet(workbook, resolveSheetId(scope, source.id));
   if (!sheet) return null;
@@ -117,11 +118,13 @@ const resolveName = (
 
 /** Returns null for a reference to another workbook, or to a sheet or name that does not exist. */
 export const resolveReference = (scope: CellScope, token: Token): ResolvedReference | null => {
+  // A function name may be a defined name that holds a `LAMBDA`.
+  if (isFunction(token)) return resolveDefinedName(scope, token.value);
   if (token.type === tokenTypes.REF_STRUCT) return resolveTable(scope, token.value);
   const reference = parseA1Ref(token.value);
   const isExternal = (reference?.context?.length ?? 0) > 1;
   if (!reference || isExternal) return null;
-  return 'range' in reference
-    ? resolveRange(scope, reference)
-    : resolveName(scope, reference.name, reference.context?.[0]);
+  if ('range' in reference) return resolveRange(scope, reference);
+  const { name, context } = reference;
+  return resolveDefinedName(scope, name, context?.[0]) ?? resolveTable(scope, `${name}[]`);
 };

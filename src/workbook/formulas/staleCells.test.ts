@@ -1,10 +1,10 @@
+import { copySheetAt, renameSheetAt } from '@test/workbookEdits';
 import { applyCellValue, applyCommandAt } from '@test/applyEdits';
 import { buildTable } from '@test/buildTable';
 import type { XlsxDefinition } from '@test/buildXlsx';
 import { buildWorkbook, parseRange } from '@test/workbooks';
 
 import { formatCells } from '../commands/formatCells';
-import { copySheet } from '../commands/sheets';
 import { formatCellReference } from '../reference';
 import { getSheet, type Workbook } from '../workbook';
 import { findStaleCells } from './staleCells';
@@ -28,11 +28,9 @@ const listStaleAfterEdit = async (
 
 const createFormulaCell = (formula: string) => ({ formula, value: 1 });
 
-const copyFirstSheet = (workbook: Workbook) =>
-  applyCommandAt(workbook, 0, (sheet) => copySheet(workbook, sheet.id));
-
 const NAMES_XML =
   '<definedNames><definedName name="Hours">Site!$B$1:$B$5</definedName><definedName name="Rate">Site!$C$1</definedName>' +
+  '<definedName name="AddTax">_xlfn.LAMBDA(_xlpm.net,_xlpm.net*Site!$B$2)</definedName>' +
   '<definedName name="Loop">Loop+1</definedName></definedNames>';
 
 const defineSite = (formula: string): XlsxDefinition => ({
@@ -47,6 +45,7 @@ it.each([
   'SUM(2:2)',
   'Site!$B$2',
   'SUM(Hours)',
+  'AddTax(5)',
   'INDIRECT("C"&1)',
   'OFFSET(A1,1,1)',
   'SUM(A1:INDEX(C:C,3))',
@@ -110,7 +109,7 @@ it("marks only the edited row of a table's calculated column", async () => {
 });
 
 it("leaves the source sheet's results alone when its copy is edited", async () => {
-  const workbook = copyFirstSheet(await buildWorkbook(defineSite('Site!B2')));
+  const workbook = copySheetAt(await buildWorkbook(defineSite('Site!B2')), 0);
   expect(await listStaleReferences(applyCellValue(workbook, 'B2', 7, 1))).toEqual(['Site (2)!H9']);
 });
 
@@ -120,7 +119,29 @@ it('marks a total over a span of sheets when a copy enters the span', async () =
     { name: 'Fri' },
     { name: 'Week', cells: { A1: createFormulaCell("SUM('Mon:Fri'!A1)") } },
   ];
-  expect(await listStaleReferences(copyFirstSheet(await buildWorkbook({ sheets })))).toEqual([
+  expect(await listStaleReferences(copySheetAt(await buildWorkbook({ sheets }), 0))).toEqual([
     'Week!A1',
   ]);
+});
+
+it('marks the results of a data table', async () => {
+  const rowsXml = '<row r="2"><c r="C2"><f t="dataTable" ref="C2:C3" r1="A1"/><v>2</v></c></row>';
+  expect(await listStaleAfterEdit({ sheets: [{ rowsXml }] }, 'A1')).toEqual([
+    'Sheet1!C2',
+    'Sheet1!C3',
+  ]);
+});
+
+describe('a formula that shows the name of its sheet', () => {
+  const definition = defineSite('TEXTAFTER(CELL("filename",A1),"]")');
+
+  it('is marked when the sheet is renamed', async () => {
+    const workbook = renameSheetAt(await buildWorkbook(definition), 0, 'Yard');
+    expect(await listStaleReferences(workbook)).toEqual(['Yard!H9']);
+  });
+
+  it('is marked on a copy, and not on its source', async () => {
+    const workbook = copySheetAt(await buildWorkbook(definition), 0);
+    expect(await listStaleReferences(workbook)).toEqual(['Site (2)!H9']);
+  });
 });

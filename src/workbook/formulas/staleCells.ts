@@ -1,10 +1,11 @@
+import { mayDependOnSheetList } from './sheetListDependents';
 import sumBy from 'lodash/sumBy';
 
 import { yieldWhenDue } from '@/helpers/task';
 
 import { skipIfUnreadable } from '../fileErrors';
 import { type CellPosition, containsCell, forEachCell, getFirstCell } from '../range';
-import { getSheet, type Workbook } from '../workbook';
+import { getSheet, isSheetRenamed, type Workbook } from '../workbook';
 import { isContentEdited, listContentEdits } from './contentEdits';
 import { type FormulaIndex, getFormulaIndex, type IndexedFormula } from './formulaIndex';
 import type { RangeEntry } from './RangeIndex';
@@ -78,17 +79,24 @@ const loadReadableIndexes = async (workbook: Workbook): Promise<FormulaIndex[]> 
   return indexes;
 };
 
-const hasOriginalSheetOrder = ({ sheets, source }: Workbook): boolean =>
-  sheets.length === source.sheets.length &&
-  sheets.every(({ id }, index) => id === source.sheets[index]?.id);
+const markSheetListDependents = (traversal: Traversal, index: FormulaIndex): void => {
+  for (const formula of index.sheetSpanFormulas) {
+    const { references } = formula.precedents;
+    if (references.some((cells) => cells.hasSheetSpanChanged)) markFormula(traversal, formula);
+  }
+  for (const formula of index.sheetTabFormulas) {
+    const sheet = getSheet(traversal.workbook, formula.sheetId);
+    if (isSheetRenamed(sheet)) markFormula(traversal, formula);
+  }
+};
 
 /**
- * Finds the pasted formulas, and the formulas that depend, directly or not, on an edited cell or on
- * a sheet that has entered or left a three-dimensional reference.
+ * Finds the pasted formulas, and the formulas that depend, directly or not, on an edited cell, on a
+ * changed sheet name, or on a sheet that has entered or left a three-dimensional reference.
  */
 export const findStaleCells = async (workbook: Workbook): Promise<StaleCells> => {
   const edits = workbook.sheets.flatMap(listContentEdits);
-  if (edits.length === 0 && hasOriginalSheetOrder(workbook)) return NO_STALE_CELLS;
+  if (edits.length === 0 && !(await mayDependOnSheetList(workbook))) return NO_STALE_CELLS;
 
   const indexes = await loadReadableIndexes(workbook);
   const traversal: Traversal = {
@@ -99,11 +107,10 @@ export const findStaleCells = async (workbook: Workbook): Promise<StaleCells> =>
     unmatchedEntries: new Map(),
   };
   edits.filter(({ content }) => content.formula).forEach((edit) => markCell(traversal, edit));
-  for (const { unresolvedFormulas, sheetSpanFormulas } of indexes) {
-    if (edits.length > 0) unresolvedFormulas.forEach((formula) => markFormula(traversal, formula));
-    sheetSpanFormulas
-      .filter(({ precedents }) => precedents.references.some((cells) => cells.hasSheetSpanChanged))
-      .forEach((formula) => markFormula(traversal, formula));
+  for (const index of indexes) {
+    const unresolvedFormulas = edits.length > 0 ? index.unresolvedFormulas : [];
+    unresolvedFormulas.forEach((formula) => markFormula(traversal, formula));
+    markSheetListDependents(traversal, index);
   }
   // The loop also visits the cells that `markDependents` appends.
   for (const cell of traversal.pendingCells) {

@@ -94,7 +94,8 @@ export const scanFormulas = async (
   await rows.scanRows((rowXml, row) => {
     for (const formula of scanRowFormulas(rowXml, row)) {
       const text = resolveFormula(formula);
-      if (text) formulas.push({ row, column: formula.column, text });
+      const isDataTable = formula.attributes.includes('dataTable');
+      if (text || isDataTable) formulas.push({ row, column: formula.column, text });
     }
   });
   return formulas;
