@@ -11,7 +11,7 @@ import { getPictures } from '@/workbook/pictures';
 import { undoCommand } from '../commands/history';
 import { flushJournal } from '../drafts/journal';
 import { deleteActiveSheet } from './deleteActiveSheet';
-import { copyActiveSheet, moveActiveSheet } from './sheetCommands';
+import { copyActiveSheet, moveActiveSheet, renameActiveSheet } from './sheetCommands';
 import { switchSheet } from './switchSheet';
 
 const SECOND_SHEET = { sheets: [{ name: 'Notes' }] };
@@ -70,6 +70,21 @@ describe('moveActiveSheet', () => {
     const [, dialog] = await Promise.all([moveActiveSheet(services, 'right'), answerDialog('OK')]);
     expect(dialog.title).toBe('This workbook is protected');
     expect(getSheetNames()).toEqual(['Site', 'Notes']);
+  });
+});
+
+describe('renameActiveSheet', () => {
+  it('keeps a name that a damaged sheet may refer to', async () => {
+    const { services } = await openTestSession(await buildFormWithDamagedSheet());
+    await Promise.all([renameActiveSheet(services, 'Yard'), answerDialog('OK')]);
+    expect(getSheetNames()).toEqual(['Site', 'Notes']);
+  });
+
+  it('renames a copy although another sheet is damaged', async () => {
+    const { services } = await openTestSession(await buildFormWithDamagedSheet());
+    await copyActiveSheet(services, { withoutPhotos: false });
+    await renameActiveSheet(services, 'Yard');
+    expect(getSheetNames()).toEqual(['Site', 'Yard', 'Notes']);
   });
 });
 
