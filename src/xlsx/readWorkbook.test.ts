@@ -119,6 +119,11 @@ describe('sheets', () => {
     expect(getSheet(workbook, activeSheetId).name).toBe('A');
   });
 
+  it('hides a visible tab that has no part', async () => {
+    const { workbook } = await readTwoSheets(buildSheetsXml('sheetId="2"'));
+    expect(workbook.sheets.map(({ source }) => source.isHidden)).toEqual([false, true]);
+  });
+
   it('keeps the hidden tab of a VBA module, which has no part', async () => {
     const { workbook } = await readTwoSheets(buildSheetsXml('state="veryHidden" r:id=""'));
     expect(getSheetAt(workbook, 1).source).toMatchObject({ kind: 'macrosheet', isHidden: true });

@@ -29,7 +29,7 @@ export interface SheetEntry extends Pick<
   SheetSource,
   'id' | 'name' | 'kind' | 'isHidden' | 'printArea'
 > {
-  /** Undefined for the hidden tab of a legacy VBA module, which has no part. */
+  /** Undefined for a tab without a part, such as that of a legacy VBA module. It is not shown. */
   partPath: string | undefined;
 }
 
@@ -86,17 +86,19 @@ export const parseSheetEntries = (
 ): SheetEntry[] => {
   const entries = findChildren(findChild(workbook, 'sheets'), 'sheet').map((element, index) => {
     const name = getXstringAttribute(element, 'name');
-    const isHidden = getEnumAttribute(element, 'state', ['hidden', 'veryHidden']) !== undefined;
     const { typeName, partPath } = findRelationship(relationships, element) ?? {};
-    if (!partPath && (getRelationshipId(element) || !isHidden)) {
+    if (!partPath && getRelationshipId(element)) {
       throw new UnsupportedFileError(`the part of sheet ${name} is missing`);
     }
     const id = getSourceId(index);
+    const isHidden =
+      !partPath || getEnumAttribute(element, 'state', ['hidden', 'veryHidden']) !== undefined;
     const kind = SHEET_KINDS.get(typeName) ?? 'worksheet';
     return { id, name, kind, isHidden, partPath, printArea: findPrintArea(definedNames, id) };
   });
   // A workbook needs one visible sheet.
-  if (entries[0] && entries.every(({ isHidden }) => isHidden)) entries[0].isHidden = false;
+  const firstEntry = entries.find(({ partPath }) => partPath);
+  if (firstEntry && entries.every(({ isHidden }) => isHidden)) firstEntry.isHidden = false;
   return entries;
 };
 

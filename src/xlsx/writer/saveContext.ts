@@ -106,8 +106,9 @@ export const getOriginalTab = ({ originalTabs }: SaveContext, sourceId: string):
   return tab;
 };
 
-/** The part paths of the original sheets that the user deleted. */
-export const listDeletedSheetPaths = ({ workbook, source }: SaveContext): string[] =>
-  source.sheets
-    .filter(({ id }) => !findSheet(workbook, id))
-    .flatMap(({ partPath }) => partPath ?? []);
+/** The tabs of the original sheets that the user deleted. */
+export const listDeletedTabs = ({ workbook, originalTabs }: SaveContext): Tab[] =>
+  [...originalTabs.values()].filter(({ source }) => !findSheet(workbook, source.id));
+
+export const listDeletedSheetPaths = (context: SaveContext): string[] =>
+  listDeletedTabs(context).flatMap(({ path }) => path ?? []);

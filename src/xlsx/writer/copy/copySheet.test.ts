@@ -187,3 +187,12 @@ it('leaves slicers out of a copy', async () => {
   expect(saved['xl/drawing2.xml']).toBe('<wsDr></wsDr>');
   expect(saved).not.toHaveProperty(['xl/slicer2.xml']);
 });
+
+it('gives a copy one name when a local name hides a workbook-wide one', async () => {
+  const workbook = await buildWorkbook({
+    afterSheetsXml:
+      '<definedNames><definedName name="Rate" localSheetId="0">Sheet1!$A$1</definedName><definedName name="RATE">Sheet1!$B$1</definedName></definedNames>',
+  });
+  const xml = (await saveParts(copySheetAt(workbook, 0)))[WORKBOOK_PATH];
+  expect(listMatches(xml, /localSheetId="1">[^!]*!([^<]*)/g)).toEqual(['$A$1']);
+});

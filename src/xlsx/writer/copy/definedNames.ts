@@ -1,3 +1,4 @@
+import { findDefinedName } from '@/workbook/formulas/originalNames';
 import { translateFormula } from '@/workbook/formulas/translateFormula';
 import type { DefinedName } from '@/workbook/source';
 import type { Sheet, Workbook } from '@/workbook/workbook';
@@ -27,7 +28,9 @@ const findReferringNames = async (workbook: Workbook, copy: Sheet): Promise<Set<
   const referringNames = new Set<DefinedName>();
   const dependentsByWord = new Map<string, DefinedName[]>();
   await forEachInBatches(workbook.source.definedNames, (definedName) => {
-    if (definedName.scopeSourceId !== null) return;
+    // A local name of the same spelling is copied instead: a sheet cannot have both.
+    const visibleName = findDefinedName(workbook, definedName.name, copy.source.id);
+    if (definedName.scopeSourceId !== null || visibleName !== definedName) return;
     const formula = { text: definedName.formula };
     if (translateFormula(workbook, copy, formula) !== translateFormula(workbook, null, formula)) {
       referringNames.add(definedName);

@@ -5,7 +5,7 @@ import { getPartDirectory } from '../../partPaths';
 import { findRelationship, listRelatedPaths } from '../../relationships';
 import { createElement } from '../../xml/edit';
 import { findDescendants, getChildElements, getNumberAttribute } from '../../xml/query';
-import { parseSection } from '../../xml/sectionedPart';
+import { findSection, parseSection } from '../../xml/sectionedPart';
 import { buildXml, buildXmlDocument, type XmlElement, type XmlNode } from '../../xml/tree';
 import type { RelationshipList } from '../package/RelationshipList';
 import type { SaveContext } from '../saveContext';
@@ -21,6 +21,7 @@ export interface DrawingPart {
 }
 
 const DRAWING_CONTENT_TYPE = 'application/vnd.openxmlformats-officedocument.drawing+xml';
+const RELATIONSHIP_ID_PATTERN = /\brId\d+/g;
 
 /** Takes the lowest free ids, because those from 1025 up may belong to the sheet's VML shapes. */
 const createShapeIdAllocator = async (root: XmlElement): Promise<() => number> => {
@@ -45,6 +46,10 @@ const findEmptyDrawing = async (
   return path && !(await output.readText(path)).includes('Anchor') ? path : undefined;
 };
 
+/** Includes the ids that have no relationship, such as that of printer settings that were dropped. */
+const listReferencedIds = ({ cellSource: { part } }: LoadedSheet): string[] =>
+  part.xml.slice(findSection(part, 'sheetData')?.end).match(RELATIONSHIP_ID_PATTERN) ?? [];
+
 const addDrawing = async (context: SaveContext, loadedSheet: LoadedSheet): Promise<string> => {
   const { source, output, namespaces } = context;
   const { editor } = loadedSheet;
@@ -56,6 +61,7 @@ const addDrawing = async (context: SaveContext, loadedSheet: LoadedSheet): Promi
     );
   output.addTextPart(path, DRAWING_CONTENT_TYPE, '');
   sheetRelationships.removeEntries(({ typeName, partPath }) => typeName === 'drawing' && !partPath);
+  sheetRelationships.excludeIds(listReferencedIds(loadedSheet));
   const id = sheetRelationships.addPart(`${namespaces.relationships}/drawing`, path);
   const attributes = { 'r:id': id, 'xmlns:r': namespaces.relationships };
   editor.upsertSection('drawing', () =>

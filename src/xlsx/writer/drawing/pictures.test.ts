@@ -2,7 +2,7 @@ import { applyCommandAt } from '@test/applyEdits';
 import { addPhotos, getLastPicture, PHOTO_FILE } from '@test/commands';
 import { readFixture } from '@test/fixtures';
 import { listRelationships } from '@test/linkedWorkbooks';
-import { listMatches, type Parts, saveParts } from '@test/savedParts';
+import { listMatches, type Parts, saveParts, saveSheetXml } from '@test/savedParts';
 import { buildPictureWorkbook, createOneCellAnchor } from '@test/sheetParts';
 import { copySheetAt, editRanges, pasteIntoSheet } from '@test/workbookEdits';
 import { buildWorkbook, loadWorkbook, parseRange } from '@test/workbooks';
@@ -147,4 +147,9 @@ describe('media', () => {
       'xl/media/image1.png': 'image bytes',
     });
   });
+});
+
+it('does not give a new drawing the id of a relationship that the sheet has lost', async () => {
+  const workbook = await buildWorkbook({ sheets: [{ afterDataXml: '<pageSetup r:id="rId1"/>' }] });
+  expect(await saveSheetXml(insertPhoto(workbook, {}))).toContain('<drawing r:id="rId2"');
 });

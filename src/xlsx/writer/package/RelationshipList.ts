@@ -53,6 +53,11 @@ export class RelationshipList {
       .map(({ element }) => resolveTarget(this.sourcePath, getAttribute(element, 'Target') ?? ''));
   }
 
+  /** Keeps a new relationship from taking one of `ids`. */
+  excludeIds(ids: readonly string[]): void {
+    for (const id of ids) this.usedIds.add(id);
+  }
+
   /** Returns the id of a relationship to `partPath`, which it adds unless there is one. */
   addPart(type: string, partPath: string): string {
     const entry = this.currentEntries.find((candidate) => candidate.partPath === partPath);
@@ -77,6 +82,12 @@ export class RelationshipList {
     this.releasedPaths.push(...removedEntries.flatMap(({ partPath }) => partPath ?? []));
     this.isChanged ||= removedEntries.length > 0;
     return removedEntries.map(({ id }) => id);
+  }
+
+  /** As `setPartPath`, and releases the previous target. */
+  replacePart(entry: RelationshipEntry, partPath: string): void {
+    if (entry.partPath) this.releasedPaths.push(entry.partPath);
+    this.setPartPath(entry, partPath);
   }
 
   setPartPath(entry: RelationshipEntry, partPath: string): void {

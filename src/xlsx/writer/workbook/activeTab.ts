@@ -8,7 +8,7 @@ import { BYTES_PER_MEGABYTE } from '@/workbook/limits';
 import { parseBoolean } from '../../xml/query';
 import { readAttribute, replaceAttributeValues, withAttributes } from '../markup/attributes';
 import { listStartTags, replaceStartTags, withContent } from '../markup/elements';
-import type { SaveContext } from '../saveContext';
+import { listDeletedTabs, type SaveContext } from '../saveContext';
 import type { SheetPart } from '../sheet/SheetPart';
 import { isSheetListChanged } from './sheetList';
 
@@ -81,15 +81,12 @@ const writeWorkbookViews = (
   );
 };
 
-/** A custom view names its active sheet by `sheetId`, which must exist. */
-const writeCustomViews = (
-  { workbookEditor }: SaveContext,
-  sheetParts: readonly SheetPart[],
-  activeSheet: SheetPart,
-): void => {
+/** A custom view names its active sheet by `sheetId`, which must not be that of a deleted sheet. */
+const writeCustomViews = (context: SaveContext, activeSheet: SheetPart): void => {
+  const deletedTabIds = listDeletedTabs(context).map(({ tabId }) => tabId);
   const mapTabId = (text: string): string =>
-    sheetParts.some(({ tabId }) => tabId === Number(text)) ? text : String(activeSheet.tabId);
-  workbookEditor.editSections('customWorkbookViews', (xml) =>
+    deletedTabIds.includes(Number(text)) ? String(activeSheet.tabId) : text;
+  context.workbookEditor.editSections('customWorkbookViews', (xml) =>
     replaceAttributeValues(xml, 'customWorkbookView', /^activeSheetId$/, mapTabId),
   );
 };
@@ -118,5 +115,5 @@ export const writeActiveTab = async (
   if (activeSheet === originalSheet && !isSheetListChanged(context.workbook)) return;
   await selectSingleTab(context, sheetParts, activeSheet);
   writeWorkbookViews(context, activeSheet);
-  writeCustomViews(context, sheetParts, activeSheet);
+  writeCustomViews(context, activeSheet);
 };

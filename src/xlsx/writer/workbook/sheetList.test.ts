@@ -91,3 +91,10 @@ describe('the active sheet', () => {
     ]);
   });
 });
+
+it('keeps a custom view whose active sheet was already missing', async () => {
+  const afterSheetsXml =
+    '<customWorkbookViews><customWorkbookView activeSheetId="5"/></customWorkbookViews>';
+  const saved = await saveParts(copySheetAt(await buildWorkbook({ afterSheetsXml }), 0));
+  expect(saved[WORKBOOK_PATH]).toContain(afterSheetsXml);
+});
