@@ -1,5 +1,9 @@
+import { applyCellValue } from '@test/applyEdits';
+import { saveParts } from '@test/savedParts';
+import { copySheetAt, deleteSheetAt, pasteIntoSheet } from '@test/workbookEdits';
+import type { Workbook } from '@/workbook/workbook';
 import { buildRelationshipsXml, type XlsxDefinition } from '@test/buildXlsx';
-import { buildCellSource } from '@test/workbooks';
+import { buildCellSource, buildWorkbook } from '@test/workbooks';
 
 const IMAGE_PARTS = {
   'xl/_rels/images.xml.rels': buildRelationshipsXml([
@@ -71,5 +75,42 @@ it('reads a DISPIMG picture instead of its formula', async () => {
   expect(await readContent(cellXml, WPS_WORKBOOK)).toEqual({
     value: null,
     mediaPath: 'xl/media/pump.png',
+  });
+});
+
+describe.each([
+  ['Place in Cell', '<c r="A1" t="e" vm="2"><v>#VALUE!</v></c>', RICH_VALUE_WORKBOOK],
+  ['DISPIMG', '<c r="A1" t="str"><f>_xlfn.DISPIMG(&quot;ID_1A&quot;,1)</f></c>', WPS_WORKBOOK],
+])('saving a %s picture', (_, cellXml, definition) => {
+  const saveEdit = async (editWorkbook: (workbook: Workbook) => Workbook) => {
+    const sheets = [{ rowsXml: `<row r="1">${cellXml}</row>` }, {}];
+    return saveParts(editWorkbook(await buildWorkbook({ ...definition, sheets })));
+  };
+  const overwriteCell = (workbook: Workbook): Workbook => applyCellValue(workbook, 'A1', 7);
+
+  it('removes its media when its cell is overwritten', async () => {
+    expect(Object.keys(await saveEdit(overwriteCell))).not.toContain('xl/media/pump.png');
+  });
+
+  it('removes its media when its sheet is deleted', async () => {
+    const saved = await saveEdit((workbook) => deleteSheetAt(workbook, 0));
+    expect(Object.keys(saved)).not.toContain('xl/media/pump.png');
+  });
+
+  it('relates a blank image in place of the removed media', async () => {
+    expect(await saveEdit(overwriteCell)).toMatchObject({
+      'xl/_rels/images.xml.rels': expect.stringContaining('Target="media/image1.png"'),
+      'xl/media/image1.png': expect.stringContaining('PNG'),
+    });
+  });
+
+  it('keeps its media for a copied sheet', async () => {
+    const saved = await saveEdit((workbook) => overwriteCell(copySheetAt(workbook, 0)));
+    expect(saved['xl/_rels/images.xml.rels']).toContain('Target="media/pump.png"');
+  });
+
+  it('keeps its media for a pasted picture', async () => {
+    const saved = await saveEdit((workbook) => overwriteCell(pasteIntoSheet(workbook, 'A1', 'C3')));
+    expect(saved['xl/media/pump.png']).toBe('png');
   });
 });

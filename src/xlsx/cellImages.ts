@@ -27,6 +27,7 @@ export interface CellImages {
 
 const RICH_VALUE_TYPE = 'XLRICHVALUE';
 const LOCAL_IMAGE_KEY = '_rvRel:LocalImageIdentifier';
+const WPS_IMAGE_PATTERN = /^(?:_xlfn\.)?DISPIMG\(\s*"([^"]+)"/i;
 
 const isRichValueType = (element: OptionalElement): boolean =>
   getAttribute(element, 'name') === RICH_VALUE_TYPE;
@@ -96,3 +97,14 @@ export const readCellImages = async (
   pathsByMetadataIndex: await readRichValueImages(zipPackage, relationships),
   pathsByImageId: await readWpsImages(zipPackage, relationships),
 });
+
+/** The picture of the cell that has the `vm` attribute `metadataNumber`, or `formulaText`. */
+export const findCellImagePath = (
+  { pathsByMetadataIndex, pathsByImageId }: CellImages,
+  metadataNumber: number | undefined,
+  formulaText: string | undefined,
+): string | undefined => {
+  if (metadataNumber) return pathsByMetadataIndex[metadataNumber - 1];
+  const imageId = formulaText && WPS_IMAGE_PATTERN.exec(formulaText)?.[1];
+  return imageId ? pathsByImageId.get(imageId) : undefined;
+};

@@ -1,3 +1,4 @@
+import type { CellImages } from './cellImages';
 import type { TaskOptions } from '@/helpers/task';
 import { UnsupportedFileError } from '@/workbook/fileErrors';
 import type { Range } from '@/workbook/range';
@@ -86,6 +87,7 @@ export class XlsxWorkbookSource implements WorkbookSource {
   readonly workbookPath: string;
   readonly relationships: readonly Relationship[];
   readonly stylesPath: string | undefined;
+  readonly cellImages: CellImages;
   /** One for each `sheet` element, in the same order, so an index is a `localSheetId`. */
   readonly sheets: readonly XlsxSheetSource[];
   readonly definedNames: readonly DefinedName[];
@@ -97,6 +99,7 @@ export class XlsxWorkbookSource implements WorkbookSource {
     this.workbookPath = parts.workbookPath;
     this.relationships = parts.workbookRelationships;
     this.stylesPath = listRelatedPaths(parts.workbookRelationships, 'styles')[0];
+    this.cellImages = parts.cellImages;
     this.sheets = content.sheets;
     this.definedNames = content.definedNames;
     this.structureProtection = content.structureProtection;

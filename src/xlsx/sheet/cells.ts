@@ -1,7 +1,7 @@
 import { type Cell, type CellContent, type CellValue, type Formula } from '@/workbook/cell';
 import { type CellPosition, countColumns, countRows } from '@/workbook/range';
 
-import type { CellImages } from '../cellImages';
+import { findCellImagePath } from '../cellImages';
 import { getRefAttribute } from '../ranges';
 import { parseRichText } from '../richText';
 import type { SharedParts } from '../sharedParts';
@@ -19,8 +19,6 @@ import type { XmlElement } from '../xml/tree';
 import type { FormulaResolver } from './formulas';
 import { parseIsoDate } from './isoDate';
 import { getCellColumn } from './rowMarkup';
-
-const WPS_IMAGE_PATTERN = /^(?:_xlfn\.)?DISPIMG\(\s*"([^"]+)"/i;
 
 /** The `c` elements of a `row` element, with their column indexes. */
 export const listCellElements = (
@@ -71,17 +69,6 @@ const parseFormula = (
   return { text, arraySize: { rowCount: countRows(range), columnCount: countColumns(range) } };
 };
 
-const findMediaPath = (
-  cell: XmlElement,
-  formula: Formula | undefined,
-  { pathsByMetadataIndex, pathsByImageId }: CellImages,
-): string | undefined => {
-  const metadataNumber = getNumberAttribute(cell, 'vm');
-  if (metadataNumber) return pathsByMetadataIndex[metadataNumber - 1];
-  const imageId = formula && WPS_IMAGE_PATTERN.exec(formula.text)?.[1];
-  return imageId && pathsByImageId.get(imageId);
-};
-
 export const parseCell = (
   cell: XmlElement,
   position: CellPosition,
@@ -89,7 +76,11 @@ export const parseCell = (
   resolveFormula: FormulaResolver,
 ): Cell => {
   const formula = parseFormula(cell, position, resolveFormula);
-  const mediaPath = findMediaPath(cell, formula, parts.cellImages);
+  const mediaPath = findCellImagePath(
+    parts.cellImages,
+    getNumberAttribute(cell, 'vm'),
+    formula?.text,
+  );
   const format = { styleIndex: getNumberAttribute(cell, 's') ?? 0 };
   // The stored value of a picture is only a placeholder for older programs, such as `#VALUE!`.
   if (mediaPath) return { content: { value: null, mediaPath }, format };

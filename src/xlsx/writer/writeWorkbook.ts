@@ -1,3 +1,4 @@
+import { eraseUnusedCellImages } from './workbook/cellImages';
 import type { TaskOptions } from '@/helpers/task';
 import { countStaleCells, findStaleCells, type StaleCells } from '@/workbook/formulas/staleCells';
 import type { Workbook } from '@/workbook/workbook';
@@ -10,12 +11,7 @@ import { writePictures } from './drawing/pictures';
 import { listOriginalParts } from './package/OutputPackage';
 import { removeOrphanedParts } from './package/partGraph';
 import { translateReferences } from './references/translateReferences';
-import {
-  createSaveContext,
-  getXlsxSource,
-  listDeletedSheetPaths,
-  type SaveContext,
-} from './saveContext';
+import { createSaveContext, getXlsxSource, type SaveContext } from './saveContext';
 import { writeColumns } from './sheet/columns';
 import { writeDimension } from './sheet/dimension';
 import { hasEdits, loadSheet } from './sheet/loadedSheet';
@@ -26,7 +22,7 @@ import { writeCells } from './sheet/writeCells';
 import { writeActiveTab } from './workbook/activeTab';
 import { writeAppProperties } from './workbook/appProperties';
 import { removeUnusedCaches } from './workbook/caches';
-import { removeCalculationChain, requestFullCalculation } from './workbook/calculation';
+import { removeOutdatedCalculationChain, writeCalculationProperties } from './workbook/calculation';
 import { writeDefinedNames } from './workbook/definedNames';
 import { eraseUnusedStrings } from './workbook/sharedStrings';
 import { isSheetListChanged, writeSheetList } from './workbook/sheetList';
@@ -78,12 +74,12 @@ const buildEditedParts = async (
   const sheetParts = await writeSheetList(context);
   await writeSheetLayouts(context, sheetParts, readPhoto);
   if (isSheetListChanged(workbook)) await writeSheetReferences(context, sheetParts);
-  const overwritten = await writeCells(context, sheetParts, staleCells);
-  await eraseUnusedStrings(context, sheetParts, overwritten.stringIndexes);
+  const overwrittenCellXmls = await writeCells(context, sheetParts, staleCells);
+  await eraseUnusedStrings(context, sheetParts, overwrittenCellXmls);
+  await eraseUnusedCellImages(context, sheetParts, overwrittenCellXmls);
   await writeActiveTab(context, sheetParts, activeSheetId);
-  if (staleCells.size > 0) requestFullCalculation(context);
-  const hasDeletedSheet = listDeletedSheetPaths(context).length > 0;
-  if (overwritten.hasFormula || hasDeletedSheet) await removeCalculationChain(context);
+  writeCalculationProperties(context, staleCells);
+  await removeOutdatedCalculationChain(context, overwrittenCellXmls);
   await removeOrphanedParts(context.output);
   return context.output.buildParts();
 };

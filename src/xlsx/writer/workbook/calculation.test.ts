@@ -1,7 +1,9 @@
+import { buildXlsx } from '@test/buildXlsx';
+import { readWorkbook } from '../../readWorkbook';
 import { applyCellValue } from '@test/applyEdits';
 import { saveParts, saveSheetXml, WORKBOOK_PATH } from '@test/savedParts';
 import { copySheetAt, deleteSheetAt, pasteIntoSheet } from '@test/workbookEdits';
-import { buildWorkbook } from '@test/workbooks';
+import { buildWorkbook, getSheetAt } from '@test/workbooks';
 
 import type { Workbook } from '@/workbook/workbook';
 
@@ -38,6 +40,14 @@ it('requests a calculation on opening when a result is stale', async () => {
 it('requests no calculation when no result is stale', async () => {
   const saved = await saveParts(applyCellValue(await buildFormulaWorkbook(), 'D4', 7));
   expect(saved[WORKBOOK_PATH]).not.toContain('calcPr');
+});
+
+it('requests a calculation when an unreadable sheet may depend on an edit', async () => {
+  const parts = { 'xl/worksheets/sheet2.xml': '<worksheet>' };
+  const { workbook } = await readWorkbook(await buildXlsx({ sheets: [{}, {}], parts }));
+  await getSheetAt(workbook).source.load();
+  const saved = await saveParts(applyCellValue(workbook, 'A1', 7));
+  expect(saved[WORKBOOK_PATH]).toContain('<calcPr fullCalcOnLoad="1"/>');
 });
 
 it('counts the stale results', async () => {

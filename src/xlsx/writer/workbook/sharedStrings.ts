@@ -1,4 +1,4 @@
-import { createWorkbook, findSheet } from '@/workbook/workbook';
+import { listContentEdits } from '@/workbook/formulas/contentEdits';
 
 import { forEachInBatches } from '../../forEachInBatches';
 import { listRelatedPaths } from '../../relationships';
@@ -7,50 +7,32 @@ import { getPrefix } from '../../xml/query';
 import { scanChildren } from '../../xml/scanner';
 import { TextEditor } from '../markup/TextEditor';
 import type { SaveContext } from '../saveContext';
-import { listRowSpans, openOriginalPart, type SheetPart } from '../sheet/SheetPart';
+import type { SheetPart } from '../sheet/SheetPart';
+import { findReleasedKeys } from './releasedKeys';
 
 /** Captures the value of a cell whose `t` attribute is `s`. */
 const STRING_INDEX_PATTERN =
   /["']s["'][^>]*>(?:\s*<(?:\w+:)?f\b[^>]*>(?:[^<]*<\/[^>]*f\s*>)?)?\s*<(?:[\w.-]+:)?v\b[^>]*>([^<]+)/g;
 
-export const listStringIndexes = (cellsXml: string): number[] =>
+const listStringIndexes = (cellsXml: string): number[] =>
   Array.from(removeSpecialMarkup(cellsXml).matchAll(STRING_INDEX_PATTERN), (match) =>
     Number(match[1]),
   );
 
-/** Visits the current text of each original row. Resolves to false for an unreadable sheet. */
-const scanRows = async (
-  sheetPart: SheetPart | undefined,
-  visitRow: (rowXml: string) => void,
-): Promise<boolean> => {
-  const editor = await sheetPart?.openEditor();
-  if (editor)
-    await forEachInBatches(listRowSpans(editor), (span) => visitRow(editor.getSpan(span)));
-  return editor !== undefined;
-};
-
 const findUnusedIndexes = async (
   context: SaveContext,
   sheetParts: readonly SheetPart[],
-  overwrittenIndexes: ReadonlySet<number>,
+  overwrittenCellXmls: readonly string[],
 ): Promise<Set<number>> => {
-  const indexes = new Set(overwrittenIndexes);
-  for (const sheet of createWorkbook(context.source).sheets) {
-    if (findSheet(context.workbook, sheet.id)) continue;
-    await scanRows(openOriginalPart(context, sheet), (rowXml) =>
-      listStringIndexes(rowXml).forEach((index) => indexes.add(index)),
-    );
-  }
-  const keepUsedIndexes = (rowXml: string): void => {
-    if (indexes.size > 0) listStringIndexes(rowXml).forEach((index) => indexes.delete(index));
-  };
-  for (const sheetPart of sheetParts) {
-    // A pasted string may be in a new row, which `scanRows` does not visit.
-    await forEachInBatches([...sheetPart.sheet.overlay.cells.values()], (edits) =>
-      edits.forEach(({ content }) => indexes.delete(content?.sharedStringIndex ?? -1)),
-    );
-    // An unreadable sheet may use any string.
-    if (indexes.size > 0 && !(await scanRows(sheetPart, keepUsedIndexes))) indexes.clear();
+  const indexes = await findReleasedKeys(
+    context,
+    sheetParts,
+    overwrittenCellXmls,
+    listStringIndexes,
+  );
+  // A pasted string may be in a new row, which `findReleasedKeys` does not visit.
+  for (const { content } of context.workbook.sheets.flatMap(listContentEdits)) {
+    indexes.delete(content.sharedStringIndex ?? -1);
   }
   return indexes;
 };
@@ -62,11 +44,11 @@ const findUnusedIndexes = async (
 export const eraseUnusedStrings = async (
   context: SaveContext,
   sheetParts: readonly SheetPart[],
-  overwrittenIndexes: ReadonlySet<number>,
+  overwrittenCellXmls: readonly string[],
 ): Promise<void> => {
   const { source, output, signal } = context;
   const [path] = listRelatedPaths(source.relationships, 'sharedStrings');
-  const indexes = await findUnusedIndexes(context, sheetParts, overwrittenIndexes);
+  const indexes = await findUnusedIndexes(context, sheetParts, overwrittenCellXmls);
   const xml = path && indexes.size > 0 && (await output.readText(path));
   if (!path || !xml) return;
   const root = await scanChildren(xml, signal);
