@@ -1,7 +1,7 @@
-import sumBy from 'lodash/sumBy';
 import { type ReactNode, useMemo } from 'react';
 import { Keyboard } from 'react-native';
 
+import { countInsertedPhotos } from '@/actions/drafts/countUnsavedPhotos';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { DialogCard } from '@/components/DialogCard';
@@ -9,19 +9,20 @@ import { Heading } from '@/components/Heading';
 import { formatCount } from '@/helpers/formatCount';
 import { formatFileSize } from '@/helpers/formatFileSize';
 import type { Session } from '@/stores/workbook.store';
-import { countPhotos, estimateFileSize } from '@/workbook/fileSize';
-import type { Workbook } from '@/workbook/workbook';
+import { estimateFileSize } from '@/workbook/fileSize';
 
 import { NewFileFields } from './NewFileFields';
 import { SaveModeOptions } from './SaveModeOptions';
 import { SaveNotice } from './SaveNotice';
 import type { SaveFormState } from './useSaveForm';
 
-/** Returns "5 photos · about 2.1 MB". */
-const describeContent = (workbook: Workbook): string => {
-  const photoCount = sumBy(workbook.sheets, countPhotos);
-  const size = formatFileSize(estimateFileSize(workbook));
-  return photoCount > 0 ? `${formatCount(photoCount, 'photo')} · about ${size}` : `About ${size}`;
+/** Returns "5 new photos · about 2.1 MB". */
+const describeContent = (session: Session): string => {
+  const photoCount = countInsertedPhotos(session);
+  const size = formatFileSize(estimateFileSize(session.workbook));
+  return photoCount > 0
+    ? `${formatCount(photoCount, 'new photo')} · about ${size}`
+    : `About ${size}`;
 };
 
 interface SaveDialogProps {
@@ -31,8 +32,8 @@ interface SaveDialogProps {
 }
 
 export const SaveDialog = ({ session, form, onCancel }: SaveDialogProps): ReactNode => {
-  const { workbook, saveTarget } = session;
-  const subtitle = useMemo(() => describeContent(workbook), [workbook]);
+  const { saveTarget } = session;
+  const subtitle = useMemo(() => describeContent(session), [session]);
   const { mode, error } = form;
   const dismiss = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onCancel());
 
