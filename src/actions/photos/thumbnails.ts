@@ -12,7 +12,7 @@ export const THUMBNAIL_MAX_SIDE = 512;
 /** No photo that Cellshot inserts is larger, so at this size a photo is its own thumbnail. */
 export const FULL_SIZE_MAX_SIDE = 1600;
 
-const JPEG_PATH_PATTERN = /\.(jpe?g|jfif)$/i;
+export const JPEG_PATH_PATTERN = /\.(jpe?g|jfif)$/i;
 
 /** expo-image draws these, but on Android they load as drawables that cannot be manipulated. */
 const UNSCALABLE_PATH_PATTERN = /\.(gif|svg)$/i;

@@ -1,7 +1,7 @@
 import noop from 'lodash/noop';
 
 import { createSessionGuard } from '@/actions/photos/sessionGuard';
-import { createThumbnail } from '@/actions/photos/thumbnails';
+import { createThumbnail, JPEG_PATH_PATTERN } from '@/actions/photos/thumbnails';
 import { RECENT_THUMBNAILS_DIRECTORY } from '@/actions/storagePaths';
 import { createUniqueId } from '@/helpers/createUniqueId';
 import type { DocumentReference } from '@/services/documents';
@@ -14,8 +14,6 @@ import { getPictures } from '@/workbook/pictures';
 import { isSheetLoaded, type Workbook } from '@/workbook/workbook';
 
 import { isSameDocument } from './documentIdentity';
-
-const JPEG_PATH_PATTERN = /\.jpe?g$/i;
 
 /** Prefers a Cellshot photo to any other JPEG. A picture in another format is usually a logo. */
 const findThumbnailMedia = (workbook: Workbook): MediaReference | undefined => {
