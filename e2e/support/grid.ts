@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { dragFingers, getCenter, longPressPoint, type Point } from './touch';
+import { dragFingers, getCenter, longPressPoint, type Point, waitForTouchInput } from './touch';
 
 const STABILITY_INTERVAL_MS = 120;
 
@@ -17,6 +17,7 @@ export const getCellCenter = async (page: Page, reference: string): Promise<Poin
     await page.waitForTimeout(STABILITY_INTERVAL_MS);
     expect(await measureCellCenter(page, reference)).toEqual(previousCenter);
   }).toPass({ timeout: 30_000 });
+  await waitForTouchInput(page);
   return measureCellCenter(page, reference);
 };
 

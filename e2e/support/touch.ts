@@ -32,12 +32,17 @@ export const getCenter = async (locator: Locator): Promise<Point> => {
   return { x: x + width / 2, y: y + height / 2 };
 };
 
+/** The app ignores touches for a moment after a route or a dialog has changed. */
+export const waitForTouchInput = (page: Page): Promise<void> =>
+  page.getByTestId('touch-blocker').first().waitFor({ state: 'detached' });
+
 /** Moves one finger along each of `paths` at the same time, through the DevTools protocol. */
 export const dragFingers = async (
   page: Page,
   paths: { from: Point; to: Point }[],
   { stepCount = 10, holdMs = 300, beforeRelease }: TouchOptions = {},
 ): Promise<void> => {
+  await waitForTouchInput(page);
   const session = await page.context().newCDPSession(page);
   // Stated event times keep the velocity of the drag independent of the machine's load.
   let timeMs = Date.now();
