@@ -1,14 +1,14 @@
 import { parseRanges } from '@test/commands';
-import { buildSheet, parseCell, parseRange } from '@test/workbooks';
+import { buildSheet, parseCell } from '@test/workbooks';
 
 import { formatRangeReference } from './reference';
-import { createSelectionRange, toggleRange } from './selection';
+import { createSelectionRanges, toggleRanges } from './selection';
 
-describe('createSelectionRange', () => {
+describe('createSelectionRanges', () => {
   it('grows to whole merged areas', async () => {
     const sheet = await buildSheet({ merges: ['B2:D4'] });
-    expect(createSelectionRange(sheet, parseCell('B2'), parseCell('A1'))).toEqual(
-      parseRange('A1:D4'),
+    expect(createSelectionRanges(sheet, parseCell('B2'), parseCell('A1'))).toEqual(
+      parseRanges('A1:D4'),
     );
   });
 
@@ -18,18 +18,43 @@ describe('createSelectionRange', () => {
     ['corner', { isRowHeader: true, isColumnHeader: true }, 'A1:D9'],
   ])('selects within the used area from the %s', async (_name, flags, expectedReference) => {
     const sheet = await buildSheet({ cells: { D9: 1 } });
-    expect(createSelectionRange(sheet, { ...parseCell('B2'), ...flags })).toEqual(
-      parseRange(expectedReference),
+    expect(createSelectionRanges(sheet, { ...parseCell('B2'), ...flags })).toEqual(
+      parseRanges(expectedReference),
     );
+  });
+
+  it('skips a full-width title when a column header is selected', async () => {
+    const sheet = await buildSheet({ cells: { D9: 1 }, merges: ['A1:D1', 'A5:D5', 'B7:B8'] });
+    const ranges = createSelectionRanges(sheet, { ...parseCell('B1'), isColumnHeader: true });
+    expect(ranges.map(formatRangeReference)).toEqual(['B2:B4', 'B6:B9']);
+  });
+
+  it('skips a tall side label when a row header is selected', async () => {
+    const sheet = await buildSheet({ cells: { D9: 1 }, merges: ['A1:A9'] });
+    const ranges = createSelectionRanges(sheet, { ...parseCell('A3'), isRowHeader: true });
+    expect(ranges.map(formatRangeReference)).toEqual(['B3:D3']);
+  });
+
+  it('grows a column that lies wholly inside merged areas', async () => {
+    const sheet = await buildSheet({ merges: ['B1:C1', 'B2:C2'] });
+    const ranges = createSelectionRanges(sheet, { ...parseCell('B1'), isColumnHeader: true });
+    expect(ranges.map(formatRangeReference)).toEqual(['B1:C2']);
+  });
+
+  it('grows two columns when skipping one merged area would cut another', async () => {
+    const sheet = await buildSheet({ merges: ['B1:B3', 'C2:D2'] });
+    const start = { ...parseCell('B1'), isColumnHeader: true };
+    const ranges = createSelectionRanges(sheet, start, parseCell('C1'));
+    expect(ranges.map(formatRangeReference)).toEqual(['B1:D3']);
   });
 });
 
-describe('toggleRange', () => {
+describe('toggleRanges', () => {
   const toggleReference = async (references: string, toggledReference: string, merges?: string[]) =>
-    toggleRange(
+    toggleRanges(
       await buildSheet({ merges }),
       parseRanges(references),
-      parseRange(toggledReference),
+      parseRanges(toggledReference),
     ).map(formatRangeReference);
 
   it('adds a separate cell', async () => {

@@ -8,11 +8,11 @@ import { expandToMerges } from '@/workbook/merges';
 import { getPictureArea } from '@/workbook/pictures';
 import type { CellPosition, Range } from '@/workbook/range';
 import {
-  addRange,
-  createSelectionRange,
+  addRanges,
+  createSelectionRanges,
   isHeader,
   type SelectionTarget,
-  toggleRange,
+  toggleRanges,
 } from '@/workbook/selection';
 
 type TapOutcome = 'selectionChanged' | 'picturePressed' | 'selectedCellPressed';
@@ -33,12 +33,13 @@ export const expandSelectionToMerges = (): void => {
 export const applyTap = (target: SelectionTarget, picture?: Picture): TapOutcome => {
   const sheet = getActiveSheet();
   const { ranges, anchorCell, isAddingCells, selectRanges } = useSelectionStore.getState();
-  const range = (picture && getPictureArea(sheet, picture)) ?? createSelectionRange(sheet, target);
-  selectRanges(isAddingCells ? toggleRange(sheet, ranges, range) : [range]);
+  const pictureArea = picture && getPictureArea(sheet, picture);
+  const tappedRanges = pictureArea ? [pictureArea] : createSelectionRanges(sheet, target);
+  selectRanges(isAddingCells ? toggleRanges(sheet, ranges, tappedRanges) : tappedRanges);
 
   if (isAddingCells || anchorCell || isHeader(target)) return 'selectionChanged';
   if (picture) return 'picturePressed';
-  return isEqual(ranges, [range]) ? 'selectedCellPressed' : 'selectionChanged';
+  return isEqual(ranges, tappedRanges) ? 'selectedCellPressed' : 'selectionChanged';
 };
 
 /** Starts a range at `start`, and returns the function that moves its other corner. */
@@ -48,7 +49,9 @@ export const startRangeSelection = (start: SelectionTarget): ((end: CellPosition
   const retainedRanges = isAddingCells ? ranges : [];
   markAnchorCell(null);
   return (end) =>
-    selectRangesIfChanged(addRange(sheet, retainedRanges, createSelectionRange(sheet, start, end)));
+    selectRangesIfChanged(
+      addRanges(sheet, retainedRanges, createSelectionRanges(sheet, start, end)),
+    );
 };
 
 /** The first long-press on a cell marks one corner of a range, and the second selects the range. */
