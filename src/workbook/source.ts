@@ -89,6 +89,8 @@ export interface SourceFormula extends CellPosition {
   text: string;
 }
 
+export type NumberMatcher = (value: number) => boolean;
+
 /** The read-only content of a sheet in the original file. */
 export interface CellSource {
   /** The extent of the stored cells, counted from A1. */
@@ -127,7 +129,15 @@ export interface CellSource {
    * number containing `foldedQuery` after `foldText`. It may also return rows that have none.
    */
   findCandidateRows: (foldedQuery: string, options?: TaskOptions) => Promise<number[]>;
-  /** Reads one column without parsing its rows. The result is keyed by row index. */
+  /**
+   * Returns a test, which parses no row, of whether a row stores a number that the matcher of its
+   * format accepts. The test may also pass other rows. Returns null when no format
+   * has a matcher.
+   */
+  createNumberFilter: (
+    createMatcher: (numberFormat: string) => NumberMatcher | null,
+  ) => ((row: number) => boolean) | null;
+  /** Reads one column, by row index, without parsing its rows. White space counts as empty. */
   scanColumn: (column: number) => Promise<Map<number, { styleIndex: number; isEmpty: boolean }>>;
 }
 

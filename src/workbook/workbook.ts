@@ -1,6 +1,6 @@
-import { skipIfUnreadable } from './fileErrors';
 import type { CellEdit } from './cell';
 import type { Picture } from './drawing';
+import { skipIfUnreadable } from './fileErrors';
 import type { Range } from './range';
 import type { CellSource, SheetSource, WorkbookSource } from './source';
 

@@ -1,9 +1,10 @@
 import { applyCellValue } from '@test/applyEdits';
+import { buildRelationshipsXml, type XlsxDefinition } from '@test/buildXlsx';
 import { saveParts } from '@test/savedParts';
 import { copySheetAt, deleteSheetAt, pasteIntoSheet } from '@test/workbookEdits';
-import type { Workbook } from '@/workbook/workbook';
-import { buildRelationshipsXml, type XlsxDefinition } from '@test/buildXlsx';
 import { buildCellSource, buildWorkbook } from '@test/workbooks';
+
+import type { Workbook } from '@/workbook/workbook';
 
 const IMAGE_PARTS = {
   'xl/_rels/images.xml.rels': buildRelationshipsXml([
@@ -98,10 +99,9 @@ describe.each([
   });
 
   it('relates a blank image in place of the removed media', async () => {
-    expect(await saveEdit(overwriteCell)).toMatchObject({
-      'xl/_rels/images.xml.rels': expect.stringContaining('Target="media/image1.png"'),
-      'xl/media/image1.png': expect.stringContaining('PNG'),
-    });
+    const saved = await saveEdit(overwriteCell);
+    expect(saved['xl/_rels/images.xml.rels']).toContain('Target="media/image1.png"');
+    expect(saved['xl/media/image1.png']).toContain('PNG');
   });
 
   it('keeps its media for a copied sheet', async () => {

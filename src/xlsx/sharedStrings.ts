@@ -1,17 +1,20 @@
 import { foldText } from '@/helpers/foldText';
+import { forEachInBatches } from '@/helpers/forEachInBatches';
 import type { TaskOptions } from '@/helpers/task';
 import { type CellContent, EMPTY_CONTENT } from '@/workbook/cell';
 
-import { forEachInBatches } from './forEachInBatches';
 import { listRelatedPaths, type Relationship } from './relationships';
 import { parseRichText } from './richText';
 import type { StyleSheet } from './styles/styleSheet';
-import { createAttributePattern, extractText } from './xml/markup';
+import { decodeXstring, unescapeXml } from './xml/escape';
+import { createAttributePattern, extractText, hasText } from './xml/markup';
 import { scanChildren, type XmlContainer, type XmlSpan } from './xml/scanner';
 import { parseSpan } from './xml/sectionedPart';
 import type { ZipPackage } from './zip/zipPackage';
 
 const UNIQUE_COUNT_PATTERN = createAttributePattern('uniqueCount');
+/** A string that needs no parser: it has no runs, and no carriage return to normalize. */
+const PLAIN_STRING_PATTERN = /^<si><t(?: xml:space="preserve")?>([^<\r]*)<\/t><\/si>$/;
 
 /** The shared string table. A string is parsed when a cell first needs it. */
 export class SharedStrings {
@@ -35,18 +38,15 @@ export class SharedStrings {
   getContent(index: number): CellContent {
     const span = this.spans[index];
     if (!span) return EMPTY_CONTENT;
-    const content = this.contents.get(index) ?? {
-      ...parseRichText(parseSpan(this.xml, span), this.styles),
-      sharedStringIndex: index,
-    };
+    const content = this.contents.get(index) ?? this.parseString(span, index);
     this.contents.set(index, content);
     return content;
   }
 
   /** Answers without parsing the string. */
-  isEmptyString(index: number): boolean {
+  isBlankString(index: number): boolean {
     const span = this.spans[index];
-    return !span || extractText(this.xml.slice(span.start, span.end)) === '';
+    return !span || !hasText(this.xml.slice(span.start, span.end));
   }
 
   /** The indexes of the strings that contain `foldedQuery`, in their text or phonetic text. */
@@ -58,6 +58,12 @@ export class SharedStrings {
     };
     await forEachInBatches(this.spans, visitSpan, { signal });
     return indexes;
+  }
+
+  private parseString(span: XmlSpan, sharedStringIndex: number): CellContent {
+    const text = PLAIN_STRING_PATTERN.exec(this.xml.slice(span.start, span.end))?.[1];
+    if (text !== undefined) return { value: decodeXstring(unescapeXml(text)), sharedStringIndex };
+    return { ...parseRichText(parseSpan(this.xml, span), this.styles), sharedStringIndex };
   }
 }
 

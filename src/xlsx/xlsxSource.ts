@@ -1,9 +1,9 @@
-import type { CellImages } from './cellImages';
 import type { TaskOptions } from '@/helpers/task';
 import { UnsupportedFileError } from '@/workbook/fileErrors';
 import type { Range } from '@/workbook/range';
 import type { DefinedName, SheetSource, WorkbookSource } from '@/workbook/source';
 
+import type { CellImages } from './cellImages';
 import { listRelatedPaths, type Relationship } from './relationships';
 import type { SharedParts } from './sharedParts';
 import { readCellSource, type XlsxCellSource } from './sheet/cellSource';

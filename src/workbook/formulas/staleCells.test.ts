@@ -1,7 +1,7 @@
-import { copySheetAt, renameSheetAt } from '@test/workbookEdits';
 import { applyCellValue, applyCommandAt } from '@test/applyEdits';
 import { buildTable } from '@test/buildTable';
 import type { XlsxDefinition } from '@test/buildXlsx';
+import { copySheetAt, renameSheetAt } from '@test/workbookEdits';
 import { buildWorkbook, parseRange } from '@test/workbooks';
 
 import { formatCells } from '../commands/formatCells';

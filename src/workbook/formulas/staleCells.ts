@@ -1,4 +1,3 @@
-import { mayDependOnSheetList } from './sheetListDependents';
 import sumBy from 'lodash/sumBy';
 
 import { yieldWhenDue } from '@/helpers/task';
@@ -9,6 +8,7 @@ import { getSheet, isSheetRenamed, type Workbook } from '../workbook';
 import { isContentEdited, listContentEdits } from './contentEdits';
 import { type FormulaIndex, getFormulaIndex, type IndexedFormula } from './formulaIndex';
 import type { RangeEntry } from './RangeIndex';
+import { mayDependOnSheetList } from './sheetListDependents';
 
 /** The cells whose cached result no longer holds: column indexes by row index by sheet id. */
 export type StaleCells = ReadonlyMap<string, ReadonlyMap<number, ReadonlySet<number>>>;

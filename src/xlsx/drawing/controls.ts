@@ -1,6 +1,6 @@
+import { forEachInBatches } from '@/helpers/forEachInBatches';
 import type { Anchor, AnchorMarker, Shape } from '@/workbook/drawing';
 
-import { forEachInBatches } from '../forEachInBatches';
 import { findRelationship, type Relationship } from '../relationships';
 import { createAttributePattern, extractText } from '../xml/markup';
 import { type OptionalElement, parseNumber } from '../xml/query';

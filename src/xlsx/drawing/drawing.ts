@@ -1,6 +1,6 @@
+import { forEachInBatches } from '@/helpers/forEachInBatches';
 import type { Picture, Shape } from '@/workbook/drawing';
 
-import { forEachInBatches } from '../forEachInBatches';
 import { findRelationship, readRelationships, type Relationship } from '../relationships';
 import { getChildElements, type OptionalElement, selectSupportedElements } from '../xml/query';
 import type { XmlElement } from '../xml/tree';

@@ -1,4 +1,3 @@
-import { resolveRowVisibility } from './rowVisibility';
 import memoize from 'lodash/memoize';
 import once from 'lodash/once';
 
@@ -13,18 +12,22 @@ import { type Drawing, readDrawing } from '../drawing/drawing';
 import { getRefAttribute } from '../ranges';
 import { readRelatedParts, type Relationship } from '../relationships';
 import type { SharedParts } from '../sharedParts';
-import { findChild } from '../xml/query';
-import { parseSection, parseSpan, type SectionedPart } from '../xml/sectionedPart';
+import { findChild, getAttribute } from '../xml/query';
+import { parseSection, type SectionedPart } from '../xml/sectionedPart';
 import type { ZipPackage } from '../zip/zipPackage';
-import { listCellElements, parseCell } from './cells';
+import { listCellElements } from './cellElements';
+import { parseCell } from './cells';
 import {
   createFormulaResolver,
   type RangeFormula,
   scanFormulas,
   scanRangeFormulas,
 } from './formulas';
+import { createNumberFilter } from './numberFilter';
 import { indexRows, type RowIndex } from './rowIndex';
+import { getCellColumn } from './rowMarkup';
 import { checkSharedStrings, findCandidateRows, scanColumn } from './rowScans';
+import { resolveRowVisibility } from './rowVisibility';
 import { readSheetSections } from './sections';
 
 /** A `CellSource` with the positions and nodes that the writer patches. */
@@ -37,20 +40,23 @@ export interface XlsxCellSource extends CellSource {
 
 type CellReaders = Pick<
   CellSource,
-  'getRowCells' | 'listFormulas' | 'findCandidateRows' | 'scanColumn'
+  'getRowCells' | 'listFormulas' | 'findCandidateRows' | 'createNumberFilter' | 'scanColumn'
 >;
 
 const NO_CELLS: RowCells = new Map();
 
 const createCellReaders = (
-  { part, rows, rangeFormulas }: Pick<XlsxCellSource, 'part' | 'rows' | 'rangeFormulas'>,
+  rows: RowIndex,
+  rangeFormulas: readonly RangeFormula[],
   parts: SharedParts,
 ): CellReaders => {
   const resolveFormula = createFormulaResolver(rangeFormulas);
   const parseRow = (row: number): RowCells => {
     const cells = new Map<number, Cell>();
-    for (const span of rows.findSpans(row)) {
-      for (const { column, element } of listCellElements(parseSpan(part.xml, span))) {
+    for (const rowXml of rows.listRowXmls(row)) {
+      let column = -1;
+      for (const element of listCellElements(rowXml)) {
+        column = getCellColumn(getAttribute(element, 'r'), column);
         cells.set(column, parseCell(element, { row, column }, parts, resolveFormula));
       }
     }
@@ -62,6 +68,7 @@ const createCellReaders = (
     listFormulas: once(() => scanFormulas(rows, resolveFormula)),
     findCandidateRows: (foldedQuery, options) =>
       findCandidateRows(rows, parts.sharedStrings, foldedQuery, options),
+    createNumberFilter: (createMatcher) => createNumberFilter(rows, parts.styles, createMatcher),
     scanColumn: (column) => scanColumn(rows, parts.sharedStrings, column),
   };
 };
@@ -89,7 +96,7 @@ export const readCellSource = async (
   const controls = await readControls(parts.zipPackage, relationships, legacyDrawing);
   return {
     ...(await readSheetSections(part)),
-    ...createCellReaders({ part, rows, rangeFormulas }, parts),
+    ...createCellReaders(rows, rangeFormulas, parts),
     ...resolveRowVisibility(rows, parseSection(part, 'sheetFormatPr')),
     part,
     rows,

@@ -69,3 +69,9 @@ describe('shared strings', () => {
     });
   });
 });
+
+it('gives a cell without a reference the column after that of the preceding cell', async () => {
+  const rowsXml = '<row r="1"><c r="B1"><v>1</v></c><c><v>2</v></c><c r="F1"><v>3</v></c></row>';
+  const cells = (await buildCellSource({ rowsXml })).getRowCells(0);
+  expect(cells.get(2)?.content.value).toBe(2);
+});

@@ -8,7 +8,6 @@ import type { SharedParts } from '../sharedParts';
 import { decodeXstring } from '../xml/escape';
 import {
   findChild,
-  findChildren,
   getAttribute,
   getNumberAttribute,
   getText,
@@ -18,18 +17,6 @@ import {
 import type { XmlElement } from '../xml/tree';
 import type { FormulaResolver } from './formulas';
 import { parseIsoDate } from './isoDate';
-import { getCellColumn } from './rowMarkup';
-
-/** The `c` elements of a `row` element, with their column indexes. */
-export const listCellElements = (
-  rowElement: XmlElement,
-): { column: number; element: XmlElement }[] => {
-  let column = -1;
-  return findChildren(rowElement, 'c').map((element) => {
-    column = getCellColumn(getAttribute(element, 'r'), column);
-    return { column, element };
-  });
-};
 
 /** Text that is not valid for `type` stays text. */
 const parseValue = (type: string | undefined, text: string, isDate1904: boolean): CellValue => {

@@ -5,12 +5,12 @@ import sortedIndex from 'lodash/sortedIndex';
 import sortedLastIndex from 'lodash/sortedLastIndex';
 import sortedUniq from 'lodash/sortedUniq';
 
+import { forEachInBatches } from '@/helpers/forEachInBatches';
 import type { TaskOptions } from '@/helpers/task';
 import { UnsupportedFileError } from '@/workbook/fileErrors';
 import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '@/workbook/limits';
 import type { RowProperties } from '@/workbook/source';
 
-import { forEachInBatches } from '../forEachInBatches';
 import { getBooleanAttribute, getLocalName, getNumberAttribute, getPrefix } from '../xml/query';
 import type { XmlSpan } from '../xml/scanner';
 import { findSection, type SectionedPart } from '../xml/sectionedPart';
@@ -56,6 +56,10 @@ export class RowIndex {
 
   findSpans(row: number): RowSpan[] {
     return this.spans.slice(sortedIndex(this.spanRows, row), sortedLastIndex(this.spanRows, row));
+  }
+
+  listRowXmls(row: number): string[] {
+    return this.findSpans(row).map(({ start, end }) => this.xml.slice(start, end));
   }
 
   /** Passes the XML of each row to `visitRow`, in ascending order, yielding to the UI meanwhile. */

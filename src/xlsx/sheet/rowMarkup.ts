@@ -27,13 +27,18 @@ const normalizeCellTags = (rowXml: string): string => {
   });
 };
 
+/** Removes namespace prefixes and comments, and turns CDATA sections into escaped text. */
+export const removeRowPrefixes = (rowXml: string): string => {
+  const xml = removeSpecialMarkup(rowXml);
+  return xml.startsWith('<row') ? xml : xml.replace(PREFIX_PATTERN, '$1');
+};
+
 /**
  * Rewrites a row into the one spelling that the string scans read: no namespace prefixes, comments
  * or CDATA, and `CELL_OPENING` on every cell. The result is only for scanning, never for saving.
  */
 export const normalizeRowXml = (rowXml: string): string => {
-  const plainXml = removeSpecialMarkup(rowXml);
-  const xml = plainXml.startsWith('<row') ? plainXml : plainXml.replace(PREFIX_PATTERN, '$1');
+  const xml = removeRowPrefixes(rowXml);
   return IRREGULAR_CELL_PATTERN.test(xml) ? normalizeCellTags(xml) : xml;
 };
 

@@ -82,7 +82,7 @@ describe('scanColumn', () => {
     ['an empty shared string', '<c r="A1" t="s"><v>0</v></c>', true],
     ['an empty-element tag before a value', '<c r="A1"/><c r="B1"><v>1</v></c>', true],
     ['a formula without a result', '<c r="A1"><f>B1</f></c>', false],
-    ['a space', '<c r="A1" t="inlineStr"><is><t> </t></is></c>', false],
+    ['a space', '<c r="A1" t="inlineStr"><is><t> </t></is></c>', true],
   ])('tells whether %s is empty', async (_, cellsXml, isEmpty) => {
     const source = await buildCellSource(
       { rowsXml: `<row r="1">${cellsXml}</row>` },

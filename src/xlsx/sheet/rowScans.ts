@@ -7,7 +7,7 @@ import { formatColumnName } from '@/workbook/reference';
 import type { CellSource } from '@/workbook/source';
 
 import type { SharedStrings } from '../sharedStrings';
-import { extractText, removeSpecialMarkup } from '../xml/markup';
+import { extractText, hasText, removeSpecialMarkup } from '../xml/markup';
 import { parseNumber } from '../xml/query';
 import type { RowIndex } from './rowIndex';
 import { CELL_OPENING, normalizeRowXml, STYLE_PATTERN } from './rowMarkup';
@@ -66,19 +66,22 @@ export const findCandidateRows = async (
 
 const isCellEmpty = (cellXml: string, sharedStrings: SharedStrings): boolean =>
   !cellXml.includes('<f') &&
-  (extractText(cellXml) === '' ||
-    hasSharedString(cellXml, (index) => sharedStrings.isEmptyString(index)));
+  (!hasText(cellXml) || hasSharedString(cellXml, (index) => sharedStrings.isBlankString(index)));
 
 export const scanColumn = async (
   rows: RowIndex,
   sharedStrings: SharedStrings,
   column: number,
 ): ReturnType<CellSource['scanColumn']> => {
-  const startTag = `${CELL_OPENING}${formatColumnName(column)}\\d[^>/]*`;
-  const cellPattern = new RegExp(`(${startTag})(?:/>|>[^]*?</c\\s*>)`);
+  const opening = CELL_OPENING + formatColumnName(column);
+  const cellPattern = new RegExp(`(${opening}\\d[^>/]*)(?:/>|>[^]*?</c\\s*>)`);
   const cells = new Map<number, { styleIndex: number; isEmpty: boolean }>();
   await rows.scanRows((rowXml, row) => {
-    const [cellXml, attributes = ''] = cellPattern.exec(normalizeRowXml(rowXml)) ?? [];
+    // Most rows need no normalizing, and a string search is much faster than a pattern.
+    const plainXml = removeSpecialMarkup(rowXml);
+    const offset = plainXml.indexOf(`${opening}${row + 1}"`);
+    const xml = offset < 0 ? normalizeRowXml(plainXml) : plainXml.slice(offset);
+    const [cellXml, attributes = ''] = cellPattern.exec(xml) ?? [];
     if (!cellXml) return;
     const styleIndex = parseNumber(STYLE_PATTERN.exec(attributes)?.[1]) ?? 0;
     cells.set(row, { styleIndex, isEmpty: isCellEmpty(cellXml, sharedStrings) });

@@ -1,7 +1,7 @@
+import { forEachInBatches } from '@/helpers/forEachInBatches';
 import type { Range } from '@/workbook/range';
 import type { CellSource } from '@/workbook/source';
 
-import { forEachInBatches } from '../forEachInBatches';
 import { parseSheetProtection } from '../protection';
 import { getRefAttribute, scanRefAttribute } from '../ranges';
 import { findSection, parseSection, readSections, type SectionedPart } from '../xml/sectionedPart';

@@ -10,6 +10,7 @@ import {
 } from '@/workbook/style';
 
 import { listRelatedPaths, readRelatedParts, type Relationship } from '../relationships';
+import { createAttributePattern } from '../xml/markup';
 import {
   findChild,
   getBooleanAttribute,
@@ -33,6 +34,7 @@ import { getMaxDigitWidth, parseFont } from './fonts';
 import { parseNumberFormats } from './numberFormats';
 
 const RECORD_NAMES = ['xf', 'font', 'fill', 'border', 'dxf'];
+const FORMAT_ID_PATTERN = createAttributePattern('numFmtId');
 
 const parseAlignment = (alignment: OptionalElement) => ({
   horizontalAlignment:
@@ -70,6 +72,16 @@ export class StyleSheet implements StyleSource {
     const xf = this.parseRecord('cellXfs', styleIndex);
     return xf || styleIndex === 0 ? this.resolveRecord(xf) : this.getStyle(0);
   });
+
+  /** The number format of each style index, without parsing the records. */
+  listNumberFormats(): string[] {
+    const spans = findSection(this.part, 'cellXfs')?.children ?? [];
+    return spans.map(({ start, end }) =>
+      this.getNumberFormat(
+        Number(FORMAT_ID_PATTERN.exec(this.part.xml.slice(start, end))?.[1] ?? 0),
+      ),
+    );
+  }
 
   parseRecord(sectionName: string, index = 0): OptionalElement {
     const span = findSection(this.part, sectionName)?.children[index];

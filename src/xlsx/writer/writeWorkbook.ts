@@ -1,4 +1,3 @@
-import { eraseUnusedCellImages } from './workbook/cellImages';
 import type { TaskOptions } from '@/helpers/task';
 import { countStaleCells, findStaleCells, type StaleCells } from '@/workbook/formulas/staleCells';
 import type { Workbook } from '@/workbook/workbook';
@@ -23,6 +22,7 @@ import { writeActiveTab } from './workbook/activeTab';
 import { writeAppProperties } from './workbook/appProperties';
 import { removeUnusedCaches } from './workbook/caches';
 import { removeOutdatedCalculationChain, writeCalculationProperties } from './workbook/calculation';
+import { eraseUnusedCellImages } from './workbook/cellImages';
 import { writeDefinedNames } from './workbook/definedNames';
 import { eraseUnusedStrings } from './workbook/sharedStrings';
 import { isSheetListChanged, writeSheetList } from './workbook/sheetList';

@@ -3,6 +3,7 @@ import { decodeXstring, escapeXml, unescapeXml } from './escape';
 
 const SPECIAL_MARKUP_PATTERN = /<!--[^]*?-->|<\?[^]*?\?>|<!\[CDATA\[([^]*?)\]\]>/g;
 const TAG_PATTERN = /(?:<[^>]*>)+/g;
+const TEXT_PATTERN = />\s*[^<\s]/;
 /** White space between tags, unless it is the content of a `t` element. */
 const INDENTATION_PATTERN = />\s+<(?!\/(?:[^\s<>:]+:)?t\s*>)/g;
 
@@ -19,6 +20,9 @@ export const extractText = (xml: string): string => {
   const compactXml = isIndented ? plainXml.replace(INDENTATION_PATTERN, '><') : plainXml;
   return decodeXstring(unescapeXml(compactXml.replace(TAG_PATTERN, '')));
 };
+
+/** Whether any element in `xml` has text other than white space. */
+export const hasText = (xml: string): boolean => TEXT_PATTERN.test(removeSpecialMarkup(xml));
 
 /** Matches the attribute `name` in a start tag, and captures a value that contains no quote. */
 export const createAttributePattern = (name: string): RegExp =>

@@ -1,9 +1,9 @@
+import { forEachInBatches } from '@/helpers/forEachInBatches';
 import { findDefinedName } from '@/workbook/formulas/originalNames';
 import { translateFormula } from '@/workbook/formulas/translateFormula';
 import type { DefinedName } from '@/workbook/source';
 import type { Sheet, Workbook } from '@/workbook/workbook';
 
-import { forEachInBatches } from '../../forEachInBatches';
 import { replaceTexts } from '../markup/elements';
 import type { SheetPart } from '../sheet/SheetPart';
 

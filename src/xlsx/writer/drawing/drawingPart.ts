@@ -1,6 +1,7 @@
 import pickBy from 'lodash/pickBy';
 
-import { forEachInBatches } from '../../forEachInBatches';
+import { forEachInBatches } from '@/helpers/forEachInBatches';
+
 import { getPartDirectory } from '../../partPaths';
 import { findRelationship, listRelatedPaths } from '../../relationships';
 import { createElement } from '../../xml/edit';

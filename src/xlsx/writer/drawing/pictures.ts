@@ -1,11 +1,11 @@
 import difference from 'lodash/difference';
 
+import { forEachInBatches } from '@/helpers/forEachInBatches';
 import { yieldWhenDue } from '@/helpers/task';
 import type { Picture } from '@/workbook/drawing';
 import { createSheetLayout } from '@/workbook/layout/sheetAxes';
 import { getPictures } from '@/workbook/pictures';
 
-import { forEachInBatches } from '../../forEachInBatches';
 import { getChildElements, getPrefix } from '../../xml/query';
 import type { XmlElement } from '../../xml/tree';
 import type { SaveContext } from '../saveContext';

@@ -1,6 +1,6 @@
+import { forEachInBatches } from '@/helpers/forEachInBatches';
 import { needsTranslation, translateFormula } from '@/workbook/formulas/translateFormula';
 
-import { forEachInBatches } from '../../forEachInBatches';
 import { listRelatedPaths } from '../../relationships';
 import { replaceAttributeValues } from '../markup/attributes';
 import { replaceStartTags, replaceTexts, type TextMapper } from '../markup/elements';

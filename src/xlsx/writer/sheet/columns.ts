@@ -1,7 +1,8 @@
 import sortBy from 'lodash/sortBy';
 import sortedIndex from 'lodash/sortedIndex';
 
-import { forEachInBatches } from '../../forEachInBatches';
+import { forEachInBatches } from '@/helpers/forEachInBatches';
+
 import { readAttribute, withAttributes } from '../markup/attributes';
 import { listElements, withContent } from '../markup/elements';
 import type { LoadedSheet } from './loadedSheet';

@@ -1,6 +1,6 @@
+import { forEachInBatches } from '@/helpers/forEachInBatches';
 import { formatRangeReference } from '@/workbook/reference';
 
-import { forEachInBatches } from '../../forEachInBatches';
 import { scanRefAttribute } from '../../ranges';
 import { findSection } from '../../xml/sectionedPart';
 import { withAttributes } from '../markup/attributes';

@@ -1,7 +1,7 @@
+import { forEachInBatches } from '@/helpers/forEachInBatches';
 import { isContentEdited } from '@/workbook/formulas/contentEdits';
 import type { CellPosition } from '@/workbook/range';
 
-import { forEachInBatches } from '../../forEachInBatches';
 import { createFormulaResolver, type FormulaResolver } from '../../sheet/formulas';
 import { escapeXml, unescapeXml } from '../../xml/escape';
 import { parseNumber } from '../../xml/query';

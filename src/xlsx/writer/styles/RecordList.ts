@@ -1,4 +1,5 @@
-import { forEachInBatches } from '../../forEachInBatches';
+import { forEachInBatches } from '@/helpers/forEachInBatches';
+
 import { findChild, getChildElements } from '../../xml/query';
 import { findSection } from '../../xml/sectionedPart';
 import { buildXml, parseXml, type XmlElement } from '../../xml/tree';

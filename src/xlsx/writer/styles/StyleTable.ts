@@ -1,9 +1,10 @@
 import max from 'lodash/max';
+
 import { CellFormatLimitError, MAX_CELL_FORMAT_COUNT } from '@/workbook/fileErrors';
-import { createAttributePattern } from '../../xml/markup';
 import { type CellFormat, type CellStyle, DEFAULT_STYLE } from '@/workbook/style';
 
 import { setAttribute } from '../../xml/edit';
+import { createAttributePattern } from '../../xml/markup';
 import { getNumberAttribute } from '../../xml/query';
 import type { XmlElement } from '../../xml/tree';
 import type { SectionEditor } from '../markup/SectionEditor';

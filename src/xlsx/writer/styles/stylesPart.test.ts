@@ -1,4 +1,3 @@
-import { CellFormatLimitError } from '@/workbook/fileErrors';
 import { listChangedPaths, saveParts, SHEET_PATH } from '@test/savedParts';
 import { readFirstSheet } from '@test/savedText';
 import { saveWorkbook } from '@test/saveWorkbook';
@@ -8,6 +7,7 @@ import type { Style } from 'exceljs';
 
 import { applyBorders } from '@/workbook/commands/applyBorders';
 import { formatCells } from '@/workbook/commands/formatCells';
+import { CellFormatLimitError } from '@/workbook/fileErrors';
 import type { Workbook } from '@/workbook/workbook';
 
 const STYLES_PATH = 'xl/styles.xml';

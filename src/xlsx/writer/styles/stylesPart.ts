@@ -1,7 +1,7 @@
+import { forEachInBatches } from '@/helpers/forEachInBatches';
 import type { CellFormat } from '@/workbook/style';
 import type { Workbook } from '@/workbook/workbook';
 
-import { forEachInBatches } from '../../forEachInBatches';
 import { getPartDirectory } from '../../partPaths';
 import { scanPart } from '../../xml/sectionedPart';
 import { buildXmlDocument } from '../../xml/tree';

@@ -1,12 +1,12 @@
-import { buildXlsx } from '@test/buildXlsx';
-import { readWorkbook } from '../../readWorkbook';
 import { applyCellValue } from '@test/applyEdits';
+import { buildXlsx } from '@test/buildXlsx';
 import { saveParts, saveSheetXml, WORKBOOK_PATH } from '@test/savedParts';
 import { copySheetAt, deleteSheetAt, pasteIntoSheet } from '@test/workbookEdits';
 import { buildWorkbook, getSheetAt } from '@test/workbooks';
 
 import type { Workbook } from '@/workbook/workbook';
 
+import { readWorkbook } from '../../readWorkbook';
 import { writeWorkbook } from '../writeWorkbook';
 
 const CHAIN_PARTS = { 'xl/calcChain.xml': '<calcChain><c r="B1" i="1"/><c r="B2"/></calcChain>' };

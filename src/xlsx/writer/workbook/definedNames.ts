@@ -1,8 +1,8 @@
+import { forEachInBatches } from '@/helpers/forEachInBatches';
 import { translateFormula } from '@/workbook/formulas/translateFormula';
 import type { DefinedName } from '@/workbook/source';
 import type { Sheet, Workbook } from '@/workbook/workbook';
 
-import { forEachInBatches } from '../../forEachInBatches';
 import { findSection } from '../../xml/sectionedPart';
 import type { NameCopies } from '../copy/definedNames';
 import { withAttributes } from '../markup/attributes';

@@ -1,6 +1,6 @@
+import { forEachInBatches } from '@/helpers/forEachInBatches';
 import { createWorkbook, findSheet } from '@/workbook/workbook';
 
-import { forEachInBatches } from '../../forEachInBatches';
 import type { SaveContext } from '../saveContext';
 import { listRowSpans, openOriginalPart, type SheetPart } from '../sheet/SheetPart';
 

@@ -1,6 +1,6 @@
+import { forEachInBatches } from '@/helpers/forEachInBatches';
 import { listContentEdits } from '@/workbook/formulas/contentEdits';
 
-import { forEachInBatches } from '../../forEachInBatches';
 import { listRelatedPaths } from '../../relationships';
 import { removeSpecialMarkup } from '../../xml/markup';
 import { getPrefix } from '../../xml/query';

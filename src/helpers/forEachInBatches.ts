@@ -1,4 +1,4 @@
-import { type TaskOptions, yieldWhenDue } from '@/helpers/task';
+import { type TaskOptions, yieldWhenDue } from './task';
 
 /** Without a JIT, an `await` for every item would cost more than the visit. */
 const BATCH_SIZE = 128;
