@@ -1,9 +1,14 @@
 import { applyCellValue } from '@test/applyEdits';
+import { buildXlsx } from '@test/buildXlsx';
+import { applyEntry } from '@test/commands';
 import { readFixture } from '@test/fixtures';
-import { buildSheet, buildWorkbook, getSheetAt, loadWorkbook } from '@test/workbooks';
+import { buildFormattedCell } from '@test/sheetParts';
+import { buildSheet, buildWorkbook, getSheetAt, loadWorkbook, parseCell } from '@test/workbooks';
 
 import { TaskCanceledError } from '@/helpers/task';
+import { readWorkbook } from '@/xlsx/readWorkbook';
 
+import { setCellValue } from './commands/setCellValue';
 import { findCells } from './findCells';
 import { formatCellReference } from './reference';
 import type { Sheet } from './workbook';
@@ -31,26 +36,37 @@ it('finds a number', async () => {
   ]);
 });
 
-it('finds a date as it is displayed', async () => {
-  const sheet = await buildSheet(
-    { cells: { A1: { value: 46395, styleIndex: 1 } } },
-    {
-      stylesXml:
-        '<numFmts><numFmt numFmtId="164" formatCode="dd/mm/yyyy"/></numFmts><cellXfs><xf/><xf numFmtId="164"/></cellXfs>',
-    },
-  );
-  expect(await findReferences(sheet, '08/01/2027')).toEqual(['A1']);
+it.each([
+  ['08/01/2027', 'dd/mm/yyyy', 46_395],
+  ['2027', 'dd/mm/yyyy', 46_395],
+  ['8 jan', 'd mmm yyyy', 46_395],
+  ['september', 'mmmm yyyy', 46_640],
+  ['friday', 'dddd d', 46_395],
+  ['1月8日', 'm"月"d"日"', 46_395],
+  ['6:00 pm', 'h:mm AM/PM', 0.75],
+  ['£4,995', '"£"#,##0.00', 4995.86],
+  ['4995', '"£"#,##0.00', 4995.86],
+  ['4996', '0', 4995.86],
+  ['12 kg', '0" kg"', 12],
+  ['25%', '0%', 0.25],
+  ['PC01234', '"PC"00000', 1234],
+])('finds %s in a number with the format %s', async (query, numberFormat, value) => {
+  expect(await findReferences(await buildFormattedCell(numberFormat, { value }), query)).toEqual([
+    'A1',
+  ]);
 });
 
-it('finds a tag that a number format pads and prefixes', async () => {
-  const sheet = await buildSheet(
-    { cells: { A1: { value: 1234, styleIndex: 1 } } },
-    {
-      stylesXml:
-        '<numFmts><numFmt numFmtId="164" formatCode="&quot;PC&quot;00000"/></numFmts><cellXfs><xf/><xf numFmtId="164"/></cellXfs>',
-    },
-  );
-  expect(await findReferences(sheet, 'PC01234')).toEqual(['A1']);
+it('finds a number by the decimal comma that it displays', async () => {
+  const bytes = await buildXlsx({ sheets: [{ cells: { A1: 12.5 } }] });
+  const sheet = getSheetAt((await readWorkbook(bytes, { languageTag: 'de-DE' })).workbook);
+  await sheet.source.load();
+  expect(await findReferences(sheet, '12,5')).toEqual(['A1']);
+});
+
+it('finds a typed date by its month name', async () => {
+  const sheet = await buildFormattedCell('d mmm yyyy');
+  const editedSheet = applyEntry(sheet, setCellValue(sheet, parseCell('A1'), 46_395));
+  expect(await findReferences(editedSheet, 'jan')).toEqual(['A1']);
 });
 
 it('searches edited text instead of the text that it replaced', async () => {

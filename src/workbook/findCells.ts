@@ -4,20 +4,20 @@ import union from 'lodash/union';
 import { foldText } from '@/helpers/foldText';
 import { yieldWhenDue } from '@/helpers/task';
 
+import type { CellValue } from './cell';
 import { getCellText } from './displayText';
 import { listContentEdits } from './formulas/contentEdits';
 import { isColumnHidden, isRowHidden } from './geometry';
+import { createNumberMatcher } from './numberMatcher';
 import type { CellPosition } from './range';
 import { getRowCells } from './sheetCells';
 import { getCellSource, type Sheet } from './workbook';
 
 export const MAX_MATCH_COUNT = 100;
 
-/** Matches a date, time, percentage or amount, whose displayed text differs from the stored number. */
-const FORMATTED_NUMBER_PATTERN = /^[^a-z]*\d[-/:.,]\d[^a-z]*$|\d%|[$£€¥]\s?\d/;
-
 /** A tag such as `PC01234` may be the number 1234 under a format that pads and prefixes it. */
 const NUMBERED_TAG_PATTERN = /^[^\d\s]*0*([1-9]\d*)$/;
+const GROUP_SEPARATOR_PATTERN = /[,. '’](?=\d{3})/g;
 
 export interface CellMatch {
   position: CellPosition;
@@ -33,6 +33,16 @@ interface FindOptions {
   onMatches?: (matches: CellMatch[]) => void;
 }
 
+/** A number also matches without its thousands separators, and by its unrounded value. */
+const containsQuery = (value: CellValue, text: string, foldedQuery: string): boolean => {
+  const foldedText = foldText(text);
+  if (foldedText.includes(foldedQuery)) return true;
+  if (typeof value !== 'number') return false;
+  const ungroupedText = foldedText.replace(GROUP_SEPARATOR_PATTERN, '');
+  const isGrouped = Math.abs(value) >= 1000;
+  return String(value) === foldedQuery || (isGrouped && ungroupedText.includes(foldedQuery));
+};
+
 const findRowMatches = (sheet: Sheet, row: number, foldedQuery: string): CellMatch[] => {
   if (isRowHidden(sheet, row)) return [];
   const cells = [...getRowCells(sheet, row)]
@@ -45,11 +55,7 @@ const findRowMatches = (sheet: Sheet, row: number, foldedQuery: string): CellMat
     }))
     .filter(({ text }) => text !== '');
   return cells
-    .filter(
-      ({ text, value }) =>
-        foldText(text).includes(foldedQuery) ||
-        (typeof value === 'number' && String(value) === foldedQuery),
-    )
+    .filter(({ text, value }) => containsQuery(value, text, foldedQuery))
     .map(({ column, text }) => ({
       position: { row, column },
       text,
@@ -60,27 +66,26 @@ const findRowMatches = (sheet: Sheet, row: number, foldedQuery: string): CellMat
     }));
 };
 
-/** The rows to parse: first those that a string search finds, then any that only formatting can match. */
-const listRowsToScan = async (
+/** The rows whose stored or edited values contain `foldedQuery`, and some others. */
+const findCandidateRows = async (
   sheet: Sheet,
   foldedQuery: string,
   signal?: AbortSignal,
 ): Promise<number[]> => {
-  const cellSource = getCellSource(sheet);
   const storedText = NUMBERED_TAG_PATTERN.exec(foldedQuery)?.[1] ?? foldedQuery;
-  const candidateRows = await cellSource.findCandidateRows(storedText, { signal });
+  const storedRows = await getCellSource(sheet).findCandidateRows(storedText, { signal });
   const editedRows = listContentEdits(sheet)
-    .filter(
-      ({ content: { value } }) =>
-        typeof value !== 'object' && foldText(String(value)).includes(storedText),
+    .filter(({ content: { value } }) =>
+      typeof value === 'string' ? foldText(value).includes(foldedQuery) : value !== null,
     )
     .map(({ row }) => row);
-  const likelyRows = sortBy(union(candidateRows, editedRows));
-  if (!FORMATTED_NUMBER_PATTERN.test(foldedQuery)) return likelyRows;
-  return union(likelyRows, cellSource.storedRows, [...sheet.overlay.cells.keys()]);
+  return sortBy(union(storedRows, editedRows));
 };
 
-/** Finds the visible cells whose displayed text contains `query`, ignoring case and accents. */
+/**
+ * Finds the visible cells whose displayed text contains `query`, ignoring case and accents. The
+ * matches that only a number format produces, such as a month name, come last.
+ */
 export const findCells = async (
   sheet: Sheet,
   query: string,
@@ -88,10 +93,16 @@ export const findCells = async (
 ): Promise<CellMatch[]> => {
   const foldedQuery = foldText(query.trim());
   if (foldedQuery === '') return [];
+  const { storedRows, createNumberFilter } = getCellSource(sheet);
+  const candidateRows = new Set(await findCandidateRows(sheet, foldedQuery, signal));
+  const hasMatchingNumber = createNumberFilter((numberFormat) =>
+    createNumberMatcher(numberFormat, foldedQuery, sheet.source.styles),
+  );
   let matches: CellMatch[] = [];
-  for (const row of await listRowsToScan(sheet, foldedQuery, signal)) {
+  for (const row of union([...candidateRows], hasMatchingNumber ? storedRows : [])) {
     await yieldWhenDue(signal);
-    const rowMatches = findRowMatches(sheet, row, foldedQuery);
+    const isCandidate = candidateRows.has(row) || hasMatchingNumber?.(row);
+    const rowMatches = isCandidate ? findRowMatches(sheet, row, foldedQuery) : [];
     if (rowMatches.length === 0) continue;
     matches = [...matches, ...rowMatches].slice(0, maxCount);
     onMatches?.(matches);
