@@ -1,6 +1,12 @@
 import { applyCommandAt } from '@test/applyEdits';
+import { buildLayout } from '@test/buildLayout';
 import { readFixture } from '@test/fixtures';
-import { LARGE_CELL_FORM, loadFixtureSheet, loadSampleSheet } from '@test/formLayouts';
+import {
+  LARGE_CELL_FORM,
+  loadFixtureSheet,
+  loadSampleSheet,
+  NUMBERED_CELL_FORM,
+} from '@test/formLayouts';
 import { buildSheet, getSheetAt, loadWorkbook, parseRange } from '@test/workbooks';
 import times from 'lodash/times';
 
@@ -70,12 +76,37 @@ describe('in a form', () => {
   });
 
   it('finds large unmerged cells in several columns', async () => {
-    expect(await findReferences(await buildSheet(LARGE_CELL_FORM), 'A2')).toEqual([
+    expect(await findReferences(await buildLayout(LARGE_CELL_FORM), 'A2')).toEqual([
       'A2',
       'C2',
       'A4',
       'C4',
     ]);
+  });
+
+  it('finds adjacent cells with numbered placeholders', async () => {
+    expect(await findReferences(await buildLayout(NUMBERED_CELL_FORM), 'A1')).toEqual([
+      'A1',
+      'B1',
+      'A2',
+      'B2',
+    ]);
+  });
+
+  it.each([
+    ['is aligned to the top', { topAligned: 'D2 D9 D16' }],
+    ['is mostly filled in', { cells: { D2: 'Crack', D9: 'Damp' } }],
+    [
+      'repeats one heading',
+      { cells: { A1: 'Roof', D1: 'Notes', A8: 'Wall', D8: 'Notes', D15: 'Notes' } },
+    ],
+    ['lacks the Arabic placeholder', { cells: { A2: 'صورة ١', A9: 'صورة ٢', A16: 'صورة ٣' } }],
+  ])('leaves out a notes area of the same size that %s', async (_, layout) => {
+    const sheet = await buildLayout({
+      ...layout,
+      merges: 'A2:C7 D2:F7 A9:C14 D9:F14 A16:C21 D16:F21',
+    });
+    expect(await findReferences(sheet, 'A2:C7')).toEqual(['A2:C7', 'A9:C14', 'A16:C21']);
   });
 
   it('finds only the cell itself on a blank sheet', async () => {

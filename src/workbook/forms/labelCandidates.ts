@@ -1,15 +1,18 @@
-import { getCellText } from '../displayText';
+import uniqBy from 'lodash/uniqBy';
+
 import { isColumnHidden } from '../geometry';
-import type { CellPosition, Range } from '../range';
-import { getCell, getCellStyle } from '../sheetCells';
+import { getCellArea } from '../merges';
+import { type CellPosition, getFirstCell, type Range } from '../range';
+import { formatRangeReference } from '../reference';
+import { getCell } from '../sheetCells';
 import type { Sheet } from '../workbook';
+import { getAreaStyle, getAreaText, hasSameFont, isSimilarStyle } from './areas';
 import type { LabelOffset } from './labelOffsets';
-import { maskNumbers } from './similarAreas';
 
 /** A tag or serial number, such as `00123` or `EQ-0107`. */
 const IDENTIFIER_PATTERN = /^[\w./#-]*\d[\w./#-]*$/;
 
-interface LabelCandidate extends LabelOffset {
+export interface LabelCandidate extends LabelOffset {
   text: string;
   kind: 'words' | 'identifier' | 'number';
   /** The texts at the same offset from the target and from each sampled peer that has one. */
@@ -21,44 +24,46 @@ const applyOffset = (area: Range, { rowOffset, columnOffset }: LabelOffset): Cel
   column: area.firstColumn + columnOffset,
 });
 
-const readText = (sheet: Sheet, position: CellPosition): string =>
-  position.row < 0 ||
-  position.column < 0 ||
-  getCell(sheet, position).content.value === null ||
-  isColumnHidden(sheet, position.column)
-    ? ''
-    : getCellText(sheet, position).replace(/\s+/g, ' ').trim();
-
-/** A title or a header that happens to be at a label's offset has another font. */
-const hasSameFont = (sheet: Sheet, first: CellPosition, second: CellPosition): boolean => {
-  const [firstFont, secondFont] = [
-    getCellStyle(sheet, first).font,
-    getCellStyle(sheet, second).font,
-  ];
-  return firstFont.size === secondFont.size && firstFont.bold === secondFont.bold;
+/** The visible cell or merged area at `offset` from `area`, if it has text. */
+const findTextArea = (sheet: Sheet, area: Range, offset: LabelOffset): Range | undefined => {
+  const position = applyOffset(area, offset);
+  if (position.row < 0 || position.column < 0 || isColumnHidden(sheet, position.column))
+    return undefined;
+  const textArea = getCellArea(sheet, position);
+  return getAreaText(sheet, textArea) === '' ? undefined : textArea;
 };
 
-const classifyText = (
-  sheet: Sheet,
-  position: CellPosition,
-  text: string,
-): LabelCandidate['kind'] => {
-  if (typeof getCell(sheet, position).content.value !== 'string') return 'number';
+/** A title, a header or a signature line that happens to be at a label's offset has another style. */
+const hasSameStyle = (sheet: Sheet, first: Range, second: Range): boolean => {
+  const [firstStyle, secondStyle] = [getAreaStyle(sheet, first), getAreaStyle(sheet, second)];
+  return hasSameFont(firstStyle, secondStyle) && isSimilarStyle(firstStyle, secondStyle);
+};
+
+const classifyText = (sheet: Sheet, textArea: Range, text: string): LabelCandidate['kind'] => {
+  if (typeof getCell(sheet, getFirstCell(textArea)).content.value !== 'string') return 'number';
   return IDENTIFIER_PATTERN.test(text) ? 'identifier' : 'words';
 };
 
-/** The texts at `offset` from each of `peers`, in the font of the cell at `position`. */
+/** The texts at `offset` from each of `peers`, in the style of `textArea`. */
 const readPeerTexts = (
   sheet: Sheet,
   peers: Range[],
   offset: LabelOffset,
-  position: CellPosition,
+  textArea: Range,
 ): string[] =>
   peers
-    .map((peer) => applyOffset(peer, offset))
-    .filter((peerPosition) => readText(sheet, peerPosition) !== '')
-    .filter((peerPosition) => hasSameFont(sheet, peerPosition, position))
-    .map((peerPosition) => readText(sheet, peerPosition));
+    .flatMap((peer) => findTextArea(sheet, peer, offset) ?? [])
+    .filter((peerArea) => hasSameStyle(sheet, peerArea, textArea))
+    .map((peerArea) => getAreaText(sheet, peerArea));
+
+/** Each area with text around `targetRange`, with the first of `offsets` that reaches it. */
+const listTextAreas = (sheet: Sheet, targetRange: Range, offsets: LabelOffset[]) => {
+  const entries = offsets.flatMap((offset) => {
+    const textArea = findTextArea(sheet, targetRange, offset);
+    return textArea ? { offset, textArea } : [];
+  });
+  return uniqBy(entries, ({ textArea }) => formatRangeReference(textArea));
+};
 
 /** The offsets at which some peer reaches `position`: a caption under one target is above the next. */
 const listOffsetsReaching = (
@@ -81,18 +86,16 @@ export const listLabelCandidates = (
   offsets: LabelOffset[],
   peers: Range[],
 ): LabelCandidate[] =>
-  offsets.flatMap((offset) => {
+  listTextAreas(sheet, targetRange, offsets).flatMap(({ offset, textArea }) => {
     const position = applyOffset(targetRange, offset);
-    const text = readText(sheet, position);
-    if (text === '') return [];
-    const peerTexts = readPeerTexts(sheet, peers, offset, position);
+    const text = getAreaText(sheet, textArea);
+    const peerTexts = readPeerTexts(sheet, peers, offset, textArea);
     const isRepeated = peerTexts.length > 1 && peerTexts.every((peerText) => peerText === text);
-    const isPlaceholder =
-      offset.side === 'inside' && new Set(peerTexts.map(maskNumbers)).size === 1;
+    const isPlaceholder = offset.side === 'inside' && peerTexts.length === 1;
     const belongsToPeer = listOffsetsReaching(position, offsets, peers).some(
       (other) =>
-        other !== offset && readPeerTexts(sheet, peers, other, position).length > peerTexts.length,
+        other !== offset && readPeerTexts(sheet, peers, other, textArea).length > peerTexts.length,
     );
     if (isRepeated || isPlaceholder || belongsToPeer) return [];
-    return { ...offset, text, peerTexts, kind: classifyText(sheet, position, text) };
+    return { ...offset, text, peerTexts, kind: classifyText(sheet, textArea, text) };
   });

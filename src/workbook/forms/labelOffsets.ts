@@ -29,6 +29,7 @@ const getStrip = (area: Range, side: LabelSide, distance: number): Range => {
 };
 
 const listSideOffsets = (area: Range, side: LabelSide, peers: Range[]): LabelOffset[] => {
+  if (side === 'inside') return [{ side, distance: 0, rowOffset: 0, columnOffset: 0 }];
   const maxDistance = side === 'left' || side === 'right' ? MAX_COLUMN_DISTANCE : MAX_ROW_DISTANCE;
   const offsets: LabelOffset[] = [];
   for (let distance = 1; distance <= maxDistance; distance += 1) {
@@ -47,12 +48,6 @@ const listSideOffsets = (area: Range, side: LabelSide, peers: Range[]): LabelOff
   return offsets;
 };
 
-/** The positions in and on the given `sides` of `area` where its label may be. */
-export const listLabelOffsets = (
-  area: Range,
-  sides: LabelSide[],
-  peers: Range[],
-): LabelOffset[] => [
-  { side: 'inside', distance: 0, rowOffset: 0, columnOffset: 0 },
-  ...sides.flatMap((side) => listSideOffsets(area, side, peers)),
-];
+/** The positions on the given `sides` of `area` where its label may be. */
+export const listLabelOffsets = (area: Range, sides: LabelSide[], peers: Range[]): LabelOffset[] =>
+  sides.flatMap((side) => listSideOffsets(area, side, peers));

@@ -1,4 +1,11 @@
-import { LARGE_CELL_FORM, loadFixtureSheet, loadSampleSheet } from '@test/formLayouts';
+import { buildLayout } from '@test/buildLayout';
+import {
+  BEFORE_AFTER_LIST,
+  LARGE_CELL_FORM,
+  loadFixtureSheet,
+  loadSampleSheet,
+  NUMBERED_CELL_FORM,
+} from '@test/formLayouts';
 import { buildSheet, parseRange } from '@test/workbooks';
 
 import type { Sheet } from '../workbook';
@@ -53,7 +60,7 @@ it("does not borrow a neighbor's caption when its own is blank", async () => {
 });
 
 it('labels large unmerged cells', async () => {
-  expect(getLabels(await buildSheet(LARGE_CELL_FORM), ['A2', 'C2', 'A4', 'C4'])).toEqual([
+  expect(getLabels(await buildLayout(LARGE_CELL_FORM), ['A2', 'C2', 'A4', 'C4'])).toEqual([
     '着工前',
     '施工中',
     '完成',
@@ -73,6 +80,41 @@ it("puts a row's identifier before its name", async () => {
   expect(getLabels(await loadFixtureSheet('asset_register.xlsx'), ['C4'])).toEqual([
     '00001 · Compressor 73',
   ]);
+});
+
+it('does not take a signature line under the last target for a caption', async () => {
+  const cells = { A1: 'Dach', A8: 'Keller', A15: 'Unterschrift' };
+  const sheet = await buildLayout({ cells, merges: 'A2:C7 A9:C14', bordered: 'A1:C14' });
+  expect(getLabels(sheet, ['A2:C7', 'A9:C14'])).toEqual(['Dach', 'Keller']);
+});
+
+it('falls back to a numbered placeholder', async () => {
+  expect(getLabels(await buildLayout(NUMBERED_CELL_FORM), ['A1', 'B2'])).toEqual([
+    '写真①',
+    '写真④',
+  ]);
+});
+
+it('puts a merged section heading before a caption that each section repeats', async () => {
+  const sheet = await buildLayout({
+    cells: { A1: 'Kitchen', A2: ['Before', 'After'], A10: 'Hall', A11: ['Before', 'After'] },
+    merges: 'A1:B1 A3:A8 B3:B8 A10:B10 A12:A17 B12:B17',
+    bold: 'A1 A10',
+  });
+  expect(getLabels(sheet, ['A3:A8', 'B12:B17'])).toEqual(['Kitchen · Before', 'Hall · After']);
+});
+
+it('adds the column header when a record has two photo cells', async () => {
+  expect(getLabels(await buildLayout(BEFORE_AFTER_LIST), ['B2', 'C3'])).toEqual([
+    'Kitchen · Before',
+    'Hall · After',
+  ]);
+});
+
+it("prefers a record's own name to that of its merged group", async () => {
+  const cells = { A1: ['Kitchen', 'Sink'], B2: 'Oven', A3: ['Bath', 'Tap'], B4: 'Shower' };
+  const sheet = await buildLayout({ cells, merges: 'A1:A2 A3:A4' });
+  expect(getLabels(sheet, ['C1', 'C2'])).toEqual(['Sink', 'Oven']);
 });
 
 it('has no label on a blank sheet', async () => {

@@ -3,19 +3,23 @@ import sortBy from 'lodash/sortBy';
 import truncate from 'lodash/truncate';
 import uniqWith from 'lodash/uniqWith';
 
-import { countCells, createRange, getFirstCell, isSameRange, type Range } from '../range';
+import { getRangeSize } from '../geometry';
+import { getCellArea } from '../merges';
+import { countCells, countRows, isSameRange, type Range, shiftRange } from '../range';
 import type { Sheet } from '../workbook';
-import { listLabelCandidates } from './labelCandidates';
-import { type LabelSide, listLabelOffsets } from './labelOffsets';
-import { isListCell } from './listColumn';
 import {
   getAreaStyle,
+  getAreaText,
   getPlaceholder,
   isPhotoSized,
+  isSimilarLength,
   isSimilarStyle,
-  listSameSizeAreas,
   maskNumbers,
-} from './similarAreas';
+} from './areas';
+import { type LabelCandidate, listLabelCandidates } from './labelCandidates';
+import { type LabelSide, listLabelOffsets } from './labelOffsets';
+import { findColumnHeader, isListArea } from './listStructure';
+import { listSameSizeAreas } from './sameSizeAreas';
 
 const MAX_LABEL_LENGTH = 120;
 const NEIGHBOR_COUNT = 3;
@@ -38,27 +42,58 @@ const sampleFormPeers = (sheet: Sheet, targetRange: Range): Range[] => {
   );
 };
 
-/** In a form, the label is at the offset where the most targets have distinct words. */
+const joinTexts = (texts: (string | undefined)[]): string => texts.filter(Boolean).join(' · ');
+
+/**
+ * In a form, the label is at the offset where the most targets have distinct words. One that other
+ * targets share, such as "Before", is completed with the next best words.
+ */
 const getFormLabel = (sheet: Sheet, targetRange: Range): string => {
   const peers = sampleFormPeers(sheet, targetRange);
-  const offsets = listLabelOffsets(targetRange, ['left', 'under', 'above', 'right'], peers);
-  const [label] = sortBy(listLabelCandidates(sheet, targetRange, offsets, peers), [
-    ({ peerTexts }) => peerTexts.length * 2 < peers.length,
-    ({ kind }) => kind !== 'words',
-    ({ peerTexts }) => new Set(peerTexts.map(maskNumbers)).size === 1,
-    ({ peerTexts }) => -peerTexts.length,
-    ({ peerTexts }) => -new Set(peerTexts).size,
-    ({ distance }) => distance,
-    ({ side }) => SIDE_PRIORITY.indexOf(side),
-  ]);
-  return label?.text ?? '';
+  const offsets = listLabelOffsets(targetRange, SIDE_PRIORITY, peers);
+  const isRare = ({ peerTexts }: LabelCandidate): boolean => peerTexts.length * 2 < peers.length;
+  const [label, ...otherCandidates] = sortBy(
+    listLabelCandidates(sheet, targetRange, offsets, peers),
+    [
+      isRare,
+      ({ kind }) => kind !== 'words',
+      ({ peerTexts }) => new Set(peerTexts.map(maskNumbers)).size === 1,
+      ({ peerTexts }) => -peerTexts.length,
+      ({ peerTexts }) => -new Set(peerTexts).size,
+      ({ distance }) => distance,
+      ({ side }) => SIDE_PRIORITY.indexOf(side),
+    ],
+  );
+  if (!label) return '';
+  const isShared = label.peerTexts.filter((text) => text === label.text).length > 1;
+  const qualifier = otherCandidates.find(
+    (candidate) =>
+      candidate.kind === 'words' && candidate.text !== label.text && !isRare(candidate),
+  );
+  if (!isShared || !qualifier) return label.text;
+  return joinTexts(
+    sortBy([label, qualifier], ['rowOffset', 'columnOffset']).map(({ text }) => text),
+  );
 };
 
-/** In a list, the label is the row's leading identifier, if any, and its most distinctive words. */
-const getListLabel = (sheet: Sheet, targetRange: Range): string => {
-  const { row, column } = getFirstCell(targetRange);
-  const peers = range(Math.max(row - NEIGHBOR_COUNT, 0), row + NEIGHBOR_COUNT + 1)
-    .map((peerRow) => createRange({ row: peerRow, column }))
+/** Whether the record has another target beside `targetRange`, as in "Before" and "After" columns. */
+const hasAdjacentTarget = (sheet: Sheet, targetRange: Range): boolean =>
+  isPhotoSized(sheet, targetRange) &&
+  [targetRange.firstColumn - 1, targetRange.lastColumn + 1]
+    .filter((column) => column >= 0)
+    .map((column) => getCellArea(sheet, { row: targetRange.firstRow, column }))
+    .some(
+      (area) =>
+        isSimilarLength(getRangeSize(sheet, area).width, getRangeSize(sheet, targetRange).width) &&
+        getPlaceholder(sheet, area) === getPlaceholder(sheet, targetRange) &&
+        findColumnHeader(sheet, area),
+    );
+
+/** A record's label is its leading identifier, if any, and its most distinctive words. */
+const getRecordLabel = (sheet: Sheet, targetRange: Range): string => {
+  const peers = range(-NEIGHBOR_COUNT, NEIGHBOR_COUNT + 1)
+    .map((offset) => shiftRange(targetRange, offset * countRows(targetRange), 0))
+    .filter((peer) => peer.firstRow >= 0)
     .filter((peer) => getPlaceholder(sheet, peer) === getPlaceholder(sheet, targetRange));
   const offsets = listLabelOffsets(targetRange, ['left', 'right'], []);
   const candidates = sortBy(
@@ -71,7 +106,14 @@ const getListLabel = (sheet: Sheet, targetRange: Range): string => {
   );
   const [first] = candidates;
   if (!words) return first?.text ?? '';
-  return first?.kind === 'identifier' ? `${first.text} · ${words.text}` : words.text;
+  return first?.kind === 'identifier' ? joinTexts([first.text, words.text]) : words.text;
+};
+
+const getListLabel = (sheet: Sheet, targetRange: Range): string => {
+  const header = hasAdjacentTarget(sheet, targetRange)
+    ? findColumnHeader(sheet, targetRange)
+    : undefined;
+  return joinTexts([getRecordLabel(sheet, targetRange), header && getAreaText(sheet, header)]);
 };
 
 /**
@@ -79,7 +121,8 @@ const getListLabel = (sheet: Sheet, targetRange: Range): string => {
  * that every similar target repeats. Returns an empty string when there is none.
  */
 export const getTargetLabel = (sheet: Sheet, targetRange: Range): string => {
-  const isInList = countCells(targetRange) === 1 && isListCell(sheet, getFirstCell(targetRange));
-  const label = isInList ? getListLabel(sheet, targetRange) : getFormLabel(sheet, targetRange);
+  const label = isListArea(sheet, targetRange)
+    ? getListLabel(sheet, targetRange)
+    : getFormLabel(sheet, targetRange);
   return truncate(label, { length: MAX_LABEL_LENGTH, omission: '…' });
 };

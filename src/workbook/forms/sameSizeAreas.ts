@@ -2,50 +2,16 @@ import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 import union from 'lodash/union';
 
-import { getCellText } from '../displayText';
 import type { Size } from '../drawing';
 import { getColumnWidth, getRangeSize } from '../geometry';
 import { getCellArea, getMerges } from '../merges';
-import { compareRanges, countCells, countRows, getFirstCell, type Range } from '../range';
-import { getCellStyle } from '../sheetCells';
-import type { ResolvedStyle } from '../style';
+import { compareRanges, countCells, countRows, type Range } from '../range';
 import { convertPointsToPixels } from '../units';
 import { getUsedRange } from '../usedRange';
 import { getCellSource, type Sheet } from '../workbook';
-
-/** Hand-made forms differ slightly from one area to the next. */
-const SIZE_TOLERANCE = 0.12;
-
-/** An area lower than this, in px, was sized for text. */
-const MIN_PHOTO_AREA_HEIGHT = 56;
+import { isSimilarLength } from './areas';
 
 const sameSizeAreaCache = new WeakMap<Sheet, Map<string, Range[]>>();
-
-export const isSimilarLength = (first: number, second: number): boolean =>
-  Math.abs(first - second) <= SIZE_TOLERANCE * Math.max(first, second);
-
-export const isPhotoSized = (sheet: Sheet, area: Range): boolean =>
-  getRangeSize(sheet, area).height >= MIN_PHOTO_AREA_HEIGHT;
-
-export const hasBorder = ({ borders }: ResolvedStyle): boolean =>
-  !!(borders.top ?? borders.bottom ?? borders.left ?? borders.right);
-
-/** A top or bottom border alone may belong to the neighboring area. */
-const hasSideBorder = ({ borders }: ResolvedStyle): boolean => !!(borders.left ?? borders.right);
-
-/** Ignores the fill and the border weights, which vary with banding and along a form's outer edge. */
-export const isSimilarStyle = (first: ResolvedStyle, second: ResolvedStyle): boolean =>
-  hasSideBorder(first) === hasSideBorder(second) && first.numberFormat === second.numberFormat;
-
-/** Replaces each number, so that "Photo 1" and "Photo 12" are equal. */
-export const maskNumbers = (text: string): string => text.replace(/[0-9０-９①-⑳]+/g, '#');
-
-/** The text printed inside an empty area, such as "Photo", with its numbers masked. */
-export const getPlaceholder = (sheet: Sheet, area: Range): string =>
-  maskNumbers(getCellText(sheet, getFirstCell(area)).trim());
-
-export const getAreaStyle = (sheet: Sheet, area: Range): ResolvedStyle =>
-  getCellStyle(sheet, getFirstCell(area));
 
 const listSameSizeMerges = (sheet: Sheet, area: Range, size: Size): Range[] =>
   getMerges(sheet).filter((merge) => {
@@ -77,7 +43,7 @@ const listSameSizeCells = (sheet: Sheet, size: Size): Range[] => {
     .filter((cellArea) => countCells(cellArea) === 1);
 };
 
-/** The merged areas, or for a single cell the single cells, of about the size of `area`, in row-major order. */
+/** The areas of about the size of `area`, merged only if it is, in row-major order. */
 export const listSameSizeAreas = (sheet: Sheet, area: Range): Range[] => {
   const size = getRangeSize(sheet, area);
   const key = `${countCells(area)}:${size.width}:${size.height}`;
