@@ -1,8 +1,8 @@
-import { CellFormatLimitError } from '@/workbook/fileErrors';
 import { getPhotoPath } from '@/actions/storagePaths';
 import type { TaskOptions } from '@/helpers/task';
 import type { Services } from '@/services/services';
 import type { Session } from '@/stores/workbook.store';
+import { CellFormatLimitError } from '@/workbook/fileErrors';
 import { writeWorkbook } from '@/xlsx/writer/writeWorkbook';
 
 import { classifyError } from './saveOutcome';

@@ -1,7 +1,6 @@
+import type { Services } from '@/services/services';
 import { showAlert } from '@/stores/dialog.store';
 import { getActiveSheet, getSession } from '@/stores/workbook.store';
-import { runWithProgress } from '../runWithProgress';
-import type { Services } from '@/services/services';
 import { copySheet, moveSheet, renameSheet } from '@/workbook/commands/sheets';
 import type { UndoEntry } from '@/workbook/history';
 import {
@@ -13,6 +12,7 @@ import {
 
 import { confirmProtectedChange } from '../commands/confirmProtectedChange';
 import { runCommand } from '../commands/runCommand';
+import { runWithProgress } from '../runWithProgress';
 
 const runSheetCommand = async (
   services: Services,
