@@ -196,3 +196,13 @@ it('gives a copy one name when a local name hides a workbook-wide one', async ()
   const xml = (await saveParts(copySheetAt(workbook, 0)))[WORKBOOK_PATH];
   expect(listMatches(xml, /localSheetId="1">[^!]*!([^<]*)/g)).toEqual(['$A$1']);
 });
+
+it('gives a copy one name when the file repeats it', async () => {
+  const nameXml =
+    '<definedName name="_xlnm._FilterDatabase" localSheetId="0">Sheet1!$A$1</definedName>';
+  const workbook = await buildWorkbook({
+    afterSheetsXml: `<definedNames>${nameXml}${nameXml}</definedNames>`,
+  });
+  const xml = (await saveParts(copySheetAt(workbook, 0)))[WORKBOOK_PATH];
+  expect(listMatches(xml, /localSheetId="(\d)"/g)).toEqual(['0', '0', '1']);
+});

@@ -1,7 +1,8 @@
+import { findDefinedName } from '@/workbook/formulas/originalNames';
 import { forEachInBatches } from '@/helpers/forEachInBatches';
 import { translateFormula } from '@/workbook/formulas/translateFormula';
 import type { DefinedName } from '@/workbook/source';
-import type { Sheet, Workbook } from '@/workbook/workbook';
+import { isSheetCopy, type Sheet, type Workbook } from '@/workbook/workbook';
 
 import { findSection } from '../../xml/sectionedPart';
 import type { NameCopies } from '../copy/definedNames';
@@ -28,7 +29,11 @@ const listSavedElements = (
     });
   const { scopeSourceId } = definedName;
   if (scopeSourceId !== null) {
-    return workbook.sheets.filter(({ source }) => source.id === scopeSourceId).map(createLocalName);
+    // LibreOffice repeats some names. A copy gets only one of each.
+    const isRepeated = findDefinedName(workbook, definedName.name, scopeSourceId) !== definedName;
+    return workbook.sheets
+      .filter((sheet) => sheet.source.id === scopeSourceId && !(isRepeated && isSheetCopy(sheet)))
+      .map(createLocalName);
   }
   const copiedElements = (nameCopies.get(definedName) ?? []).map(({ sheet, name }) =>
     name
