@@ -41,7 +41,7 @@ it.each([
   ['2027', 'dd/mm/yyyy', 46_395],
   ['8 jan', 'd mmm yyyy', 46_395],
   ['september', 'mmmm yyyy', 46_640],
-  ['friday', 'dddd d', 46_395],
+  ['friday 8 january', 'dddd d mmmm', 46_395],
   ['1月8日', 'm"月"d"日"', 46_395],
   ['6:00 pm', 'h:mm AM/PM', 0.75],
   ['£4,995', '"£"#,##0.00', 4995.86],

@@ -9,7 +9,13 @@ import type { NumberMatcher } from './source';
 import type { DisplaySettings } from './style';
 
 const NUMBER_SAMPLES = [
-  0, 0.25, 1.25, 1234.25, 12_345.25, 1_234_567.25, 123_456_789_012.25,
+  0,
+  0.25,
+  Math.PI,
+  1234.25,
+  12_345.25,
+  1_234_567.25,
+  123_456_789_012.25,
 ].flatMap((value) => [value, -value]);
 /** Steps of 29.5 days reach every month, every weekday and both halves of the day. */
 const DATE_SAMPLES = range(45_000, 45_420, 29.5);
@@ -22,11 +28,14 @@ const mayDisplayText = (
   numberFormat: string,
   foldedQuery: string,
   settings: DisplaySettings,
-): boolean =>
-  (isDateFormat(numberFormat) ? DATE_SAMPLES : NUMBER_SAMPLES).some((value) => {
-    const { text } = formatCellValue(value, numberFormat, settings);
-    return maskDigits(foldText(text)).includes(maskDigits(foldedQuery));
-  });
+): boolean => {
+  const samples = isDateFormat(numberFormat) ? DATE_SAMPLES : NUMBER_SAMPLES;
+  const sampleTexts = samples.map((value) => formatCellValue(value, numberFormat, settings).text);
+  const maskedText = maskDigits(foldText(sampleTexts.join(' ')));
+  return maskDigits(foldedQuery)
+    .split(' ')
+    .every((word) => maskedText.includes(word));
+};
 
 /**
  * Matches the numbers that display `foldedQuery` under `numberFormat` although their stored digits

@@ -1,11 +1,12 @@
 import findLast from 'lodash/findLast';
-import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
 
 import { getCellArea } from '../merges';
 import type { Range } from '../range';
 import { getCell, getRowCells } from '../sheetCells';
 import { getUsedRange } from '../usedRange';
-import type { Sheet } from '../workbook';
+import { getCellSource, type Sheet } from '../workbook';
 import { getPlaceholder, hasBorder, hasSameFont, isPhotoSized, isSimilarStyle } from './areas';
 import { type ColumnReader, createColumnReader } from './columnReader';
 import { listRecordFields } from './listStructure';
@@ -52,16 +53,21 @@ const hasAllKeys = ({ keyColumns }: List, row: number): boolean =>
 const hasPhotoHeight = (list: List, row: number): boolean =>
   isPhotoSized(list.sheet, getTargetArea(list, row));
 
+const isUsedRow = (list: List, row: number): boolean =>
+  hasSomeKey(list, row) ||
+  !list.targetColumn.isEmpty(row) ||
+  (list.isBordered && hasBorder(list.targetColumn.getStyle(row)));
+
 /** Splits the sheet at its blank rows. Only a row that may end a section is parsed. */
 const listSections = (list: List): Section[] => {
-  const { sheet, targetColumn, isBordered } = list;
+  const { sheet } = list;
+  const { lastRow } = getUsedRange(sheet);
+  const storedRows = new Set([...getCellSource(sheet).storedRows, ...sheet.overlay.cells.keys()]);
   const sections: Section[] = [];
   let section: Section = [];
-  for (const row of range(getUsedRange(sheet).lastRow + 1)) {
+  for (let row = 0; row <= lastRow; row += 1) {
     const isUsed =
-      hasSomeKey(list, row) ||
-      !targetColumn.isEmpty(row) ||
-      (isBordered && hasBorder(targetColumn.getStyle(row))) ||
+      (storedRows.has(row) && isUsedRow(list, row)) ||
       (section.length > 0 && listRecordFields(sheet, getTargetArea(list, row)).length > 0);
     if (!isUsed) section = [];
     else if (section.push(row) === 1) sections.push(section);
@@ -152,7 +158,8 @@ export const inferDataRows = async (
   const list = await createList(sheet, targetRange, targetColumn);
   const sections = listSections(list);
   const headerRow = findHeaderRow(list, sections);
-  return sections.flatMap((section) =>
+  const rows = sections.flatMap((section) =>
     filterRecordRows(list, listSectionRows(list, section, headerRow)),
   );
+  return sortBy(union(rows, [targetRange.firstRow]));
 };
