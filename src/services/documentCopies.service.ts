@@ -28,7 +28,8 @@ export const copyIntoStorage = async (source: File, path: string): Promise<void>
 
 /**
  * Calls `readCopy` with a temporary copy of `source`. The copy is named with the display name, which
- * a content URI does not contain and no other call reveals.
+ * a content URI does not contain and no other call reveals. Another app chooses that name:
+ * `patches/expo-file-system` replaces its slashes, so that the copy stays in `directory`.
  */
 export const readNamedCopy = async <Result>(
   source: File,
