@@ -13,15 +13,23 @@ export class TaskCanceledError extends Error {
 
 const TIME_SLICE_MS = 40;
 
+type TaskScheduler = (resumeTask: () => void) => unknown;
+
 let timeSliceStartMs = Date.now();
+let scheduleTask: TaskScheduler = (resumeTask) => setTimeout(resumeTask, 0);
+
+/** Sets how `yieldWhenDue` resumes a task. `scheduler` must not use a microtask. */
+export const setTaskScheduler = (scheduler: TaskScheduler): void => {
+  scheduleTask = scheduler;
+};
 
 /**
  * Lets the UI paint once JavaScript has run for `TIME_SLICE_MS`, and throws `TaskCanceledError` when
- * `signal` is aborted. It uses `setTimeout` because `setImmediate` is a microtask on a phone.
+ * `signal` is aborted.
  */
 export const yieldWhenDue = async (signal?: AbortSignal): Promise<void> => {
   if (Date.now() - timeSliceStartMs >= TIME_SLICE_MS) {
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await new Promise<void>((resolve) => scheduleTask(resolve));
     timeSliceStartMs = Date.now();
   }
   if (signal?.aborted) throw new TaskCanceledError();
