@@ -5,6 +5,7 @@ import { galleryService } from './gallery.service';
 import { hapticsService } from './haptics.service';
 import { imageService } from './images.service';
 import { addWhiteBackground } from './imagesBackground.service';
+import { addTruncationCheck } from './imagesTruncation.service';
 import { localeService } from './locale.service';
 import type { Services } from './services';
 import { shareService } from './share.service';
@@ -16,7 +17,7 @@ export const createDeviceServices = (): Services => ({
   sharing: shareService,
   camera: cameraService,
   gallery: galleryService,
-  images: addWhiteBackground(imageService),
+  images: addWhiteBackground(addTruncationCheck(imageService)),
   haptics: hapticsService,
   locale: localeService,
 });

@@ -55,6 +55,9 @@ const openHandle = (path: string, mode: string) => {
   if (mode === 'wt') truncateFile(path);
   let offset = mode === 'wa' ? length : 0;
   return {
+    set offset(newOffset: number) {
+      offset = newOffset;
+    },
     readBytes: (count: number): Uint8Array => {
       const bytes = readFile(path).slice(offset, offset + count);
       offset += bytes.length;
