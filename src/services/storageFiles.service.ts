@@ -60,9 +60,7 @@ export const appendChunks = (file: File, bytes: Uint8Array): void => {
   const handle = file.open(FileMode.Append);
   try {
     for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-      const chunk = bytes.subarray(offset, offset + CHUNK_BYTES);
-      // Native code receives only arrays that cover the whole of their buffer.
-      handle.writeBytes(chunk.length === chunk.buffer.byteLength ? chunk : chunk.slice());
+      handle.writeBytes(bytes.subarray(offset, offset + CHUNK_BYTES));
     }
   } finally {
     handle.close();
