@@ -6,6 +6,7 @@ import { createTestDevice, type TestDevice } from '@test/testDevice';
 import { parseCell } from '@test/workbooks';
 
 import { refreshDrafts } from '@/actions/drafts/refreshDrafts';
+import { takePhoto } from '@/actions/photos/takePhoto';
 import { runWithProgress } from '@/actions/runWithProgress';
 import { useEditorStore } from '@/stores/editor.store';
 import { useToastStore } from '@/stores/toast.store';
@@ -112,6 +113,34 @@ describe('openIncomingUrl while another workbook is open', () => {
     await openAttachment();
 
     expect(listFileKeys(device, `storage/drafts/${draftId}`)).toEqual([]);
+  });
+
+  it('leaves it open when the incoming file is not a workbook', async () => {
+    device.files.set(ATTACHMENT_URL, new TextEncoder().encode('%PDF-1.7'));
+
+    await Promise.all([openAttachment(), answerDialog('Close')]);
+
+    expect(getSession().saveTarget.displayName).toBe('report.xlsx');
+  });
+
+  it('deletes the working copy of an incoming file that is not a workbook', async () => {
+    device.files.set(ATTACHMENT_URL, new TextEncoder().encode('%PDF-1.7'));
+    const expectedKeys = listFileKeys(device, 'storage/drafts/');
+
+    await Promise.all([openAttachment(), answerDialog('Close')]);
+
+    expect(listFileKeys(device, 'storage/drafts/')).toEqual(expectedKeys);
+  });
+
+  it('keeps a shot that is still being taken', async () => {
+    const { camera } = device.services;
+    await takeShots(device, 'B1:B5', 0);
+    const captureSlowly = () =>
+      new Promise((resolve) => setTimeout(resolve, 100)).then(() => camera.capturePhoto('off'));
+
+    await Promise.all([takePhoto(device.services, captureSlowly), openAttachment()]);
+
+    expect(getLatestDraft().photoCount).toBe(1);
   });
 
   it('lets a running task finish on the open workbook', async () => {
