@@ -12,7 +12,7 @@ export const renderApp = async (device = createTestDevice()): Promise<TestDevice
     <ServicesContext value={device.services}>{children}</ServicesContext>
   );
   renderRouter('./app', { wrapper: Wrapper });
-  await screen.findByRole('button', { name: 'Open file' });
+  await screen.findByLabelText('Open file', { includeHiddenElements: true });
   return device;
 };
 

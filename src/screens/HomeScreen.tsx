@@ -13,7 +13,11 @@ import { EmptyState } from '@/components/home/EmptyState';
 import { HomeLayout } from '@/components/home/HomeLayout';
 import { OpenFileButton } from '@/components/home/OpenFileButton';
 import { RecentFileList } from '@/components/home/RecentFileList';
-import { useIncomingFiles, useOpenWorkbook } from '@/components/home/useOpenWorkbook';
+import {
+  useIncomingFiles,
+  useOpenWorkbook,
+  useReturnToWorkbook,
+} from '@/components/home/useOpenWorkbook';
 import { useRenderOnNewDay } from '@/components/home/useRenderOnNewDay';
 import { InterruptedOverwriteCards } from '@/components/save/InterruptedOverwriteCards';
 import { useServices } from '@/components/ServicesContext';
@@ -27,6 +31,7 @@ export const HomeScreen = (): ReactNode => {
   const recentFiles = useRecentFilesStore((state) => state.recentFiles);
   const openWorkbook = useOpenWorkbook();
   useEffect(() => void loadStoredState(services), [services]);
+  useReturnToWorkbook();
   useIncomingFiles();
   useRenderOnNewDay();
 

@@ -1,10 +1,12 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
 import { openIncomingUrl } from '@/actions/open/openIncomingUrl';
 import type { OpenOutcome } from '@/actions/open/openOutcome';
 import { useServices } from '@/components/ServicesContext';
 import type { Services } from '@/services/services';
+import { getPhotoQueue } from '@/stores/photoQueue.store';
+import { useWorkbookStore } from '@/stores/workbook.store';
 
 type OpenAction = (services: Services) => Promise<OpenOutcome>;
 
@@ -41,4 +43,17 @@ export const useIncomingFiles = (): void => {
       ),
     [services],
   );
+};
+
+/**
+ * Returns to a workbook that is already open when Home mounts. Android recreates its activity to free
+ * memory or to apply a new font size or language, which restarts the routes but keeps the stores.
+ */
+export const useReturnToWorkbook = (): void => {
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (!useWorkbookStore.getState().session || !navigation.isFocused()) return;
+    const step = getPhotoQueue()?.step ?? 'source';
+    navigateToOutcome(step === 'source' ? 'workbook' : step);
+  }, [navigation]);
 };
