@@ -54,6 +54,12 @@ export const showAlert = async (content: Omit<DialogRequest, 'choices'>): Promis
   await showDialog({ ...content, choices: [{ id: 'ok', label: 'OK' }] });
 };
 
+/** For an error that can recur: does nothing while a dialog with the same `title` is pending. */
+export const showAlertOnce = (content: Omit<DialogRequest, 'choices'>): void => {
+  const { pendingDialogs } = useDialogStore.getState();
+  if (!pendingDialogs.some(({ title }) => title === content.title)) void showAlert(content);
+};
+
 interface ConfirmationRequest extends Omit<DialogRequest, 'choices'> {
   confirmLabel: string;
   isDestructive?: boolean;

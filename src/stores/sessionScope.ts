@@ -1,5 +1,7 @@
 import type { StoreApi } from 'zustand';
 
+import type { WorkbookSource } from '@/workbook/source';
+
 import { useWorkbookStore } from './workbook.store';
 
 /** Returns `store` to its initial state whenever a workbook is opened or closed. */
@@ -9,4 +11,13 @@ export const resetOnSessionChange = <State>(store: StoreApi<State>): void => {
       store.setState(store.getInitialState(), true);
     }
   });
+};
+
+const getOpenSource = (): WorkbookSource | undefined =>
+  useWorkbookStore.getState().session?.workbook.source;
+
+/** For background work: returns a check that the workbook that is open now is still open. */
+export const createSessionGuard = (): (() => boolean) => {
+  const source = getOpenSource();
+  return () => source !== undefined && getOpenSource() === source;
 };

@@ -1,7 +1,7 @@
 import { getJournalPath } from '@/actions/storagePaths';
 import { isStorageFullError } from '@/services/fileErrors';
 import type { Services } from '@/services/services';
-import { showAlert, useDialogStore } from '@/stores/dialog.store';
+import { showAlertOnce } from '@/stores/dialog.store';
 import { getSession, type InitialSession, selectIsDirty } from '@/stores/workbook.store';
 
 import { countInsertedPhotos } from './countUnsavedPhotos';
@@ -57,9 +57,8 @@ export const readJournal = async (
 const reportWriteError = (error: unknown): void => {
   const isStorageFull = isStorageFullError(error);
   const title = isStorageFull ? 'Your phone is out of space' : "Your work couldn't be backed up";
-  if (useDialogStore.getState().pendingDialogs.some((dialog) => dialog.title === title)) return;
   const advice = isStorageFull ? 'Free up some space, then save.' : 'Save the file now.';
-  void showAlert({
+  showAlertOnce({
     title,
     message: `Your latest changes are still here, but they would be lost if Cellshot closed. ${advice}`,
     icon: 'alert-outline',

@@ -1,4 +1,4 @@
-import { showAlert, useDialogStore } from '@/stores/dialog.store';
+import { showAlertOnce } from '@/stores/dialog.store';
 import type { ProcessingFailure } from '@/stores/photoQueue.store';
 
 const FAILURE_TEXTS: Record<ProcessingFailure, { title: string; advice: string }> = {
@@ -19,8 +19,7 @@ const FAILURE_TEXTS: Record<ProcessingFailure, { title: string; advice: string }
 /** Explains `failure`, unless that is already on screen. `outcome` says what became of the work. */
 export const showPhotoFailure = (failure: ProcessingFailure, outcome: string): void => {
   const { title, advice } = FAILURE_TEXTS[failure];
-  if (useDialogStore.getState().pendingDialogs.some((dialog) => dialog.title === title)) return;
-  void showAlert({
+  showAlertOnce({
     title,
     message: `${outcome} ${advice}`,
     icon: 'alert-circle-outline',

@@ -1,5 +1,4 @@
-import uniqueId from 'lodash/uniqueId';
-
+import { createUniqueId } from '@/helpers/createUniqueId';
 import { isStorageFullError } from '@/services/fileErrors';
 import type { RenderOptions } from '@/services/images';
 import type { Services } from '@/services/services';
@@ -30,7 +29,7 @@ export const getQueuePath = (draftId: string, fileName: string): string =>
 
 /** Returns a name with the extension of `sourcePath` that is unique across restarts. */
 export const createFileName = (sourcePath: string): string =>
-  uniqueId(`${Date.now()}-`) + (EXTENSION_PATTERN.exec(sourcePath)?.[0] ?? '');
+  createUniqueId() + (EXTENSION_PATTERN.exec(sourcePath)?.[0] ?? '');
 
 export const getPhotoMedia = ({ contentHash, sizeBytes }: PhotoFile): MediaReference => ({
   kind: 'photo',

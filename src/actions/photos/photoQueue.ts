@@ -3,6 +3,7 @@ import difference from 'lodash/difference';
 import type { Services } from '@/services/services';
 import { getPhotoQueue, usePhotoQueueStore } from '@/stores/photoQueue.store';
 import type { PhotoQueue, PhotoQueueEvent, PhotoQueueStep } from '@/stores/photoQueueEvents';
+import { createSessionGuard } from '@/stores/sessionScope';
 import { showToast } from '@/stores/toast.store';
 import { getSession } from '@/stores/workbook.store';
 import { getPictures } from '@/workbook/pictures';
@@ -11,7 +12,6 @@ import { getSheet, type Sheet } from '@/workbook/workbook';
 import { appendJournalRecord } from '../drafts/journal';
 import { getPhotoPath } from '../storagePaths';
 import { createFileName, getQueueDirectory, getQueuePath } from './photoFiles';
-import { createSessionGuard } from './sessionGuard';
 import { deleteThumbnails } from './thumbnails';
 
 export const getQueueSheet = (queue: PhotoQueue): Sheet =>

@@ -2,6 +2,7 @@ import type { Rotation } from '@/services/images';
 import type { Services } from '@/services/services';
 import { getPhotoQueue, usePhotoQueueStore } from '@/stores/photoQueue.store';
 import { isProcessed } from '@/stores/photoQueueEvents';
+import { createSessionGuard } from '@/stores/sessionScope';
 import { useSettingsStore } from '@/stores/settings.store';
 import { getSession } from '@/stores/workbook.store';
 
@@ -9,7 +10,6 @@ import { getPhotoPath } from '../storagePaths';
 import { showPhotoFailure } from './photoErrors';
 import { classifyProcessingError, createPhotoFile, getQueuePath } from './photoFiles';
 import { dispatchQueueEvent } from './photoQueue';
-import { createSessionGuard } from './sessionGuard';
 
 /** Every rendition is made from the original, so a rotated photo is compressed only once. */
 const createRendition = async (

@@ -1,11 +1,11 @@
 import type { Services } from '@/services/services';
+import { createSessionGuard } from '@/stores/sessionScope';
 import { type Thumbnail, useThumbnailsStore } from '@/stores/thumbnails.store';
 import { getSession } from '@/stores/workbook.store';
 import type { MediaReference } from '@/workbook/drawing';
 
 import { getDraftCacheDirectory, getPhotoPath } from '../storagePaths';
 import { createFileName } from './photoFiles';
-import { createSessionGuard } from './sessionGuard';
 
 export const THUMBNAIL_MAX_SIDE = 512;
 

@@ -1,12 +1,12 @@
 import noop from 'lodash/noop';
 
-import { createSessionGuard } from '@/actions/photos/sessionGuard';
 import { createThumbnail, JPEG_PATH_PATTERN } from '@/actions/photos/thumbnails';
 import { RECENT_THUMBNAILS_DIRECTORY } from '@/actions/storagePaths';
 import { createUniqueId } from '@/helpers/createUniqueId';
 import type { DocumentReference } from '@/services/documents';
 import type { Services } from '@/services/services';
 import { useRecentFilesStore } from '@/stores/recentFiles.store';
+import { createSessionGuard } from '@/stores/sessionScope';
 import { runExclusively } from '@/stores/storageLock.store';
 import { type Session, useWorkbookStore } from '@/stores/workbook.store';
 import type { MediaReference } from '@/workbook/drawing';
