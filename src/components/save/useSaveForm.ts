@@ -9,7 +9,11 @@ import { useSaveStore } from '@/stores/save.store';
 import type { Session } from '@/stores/workbook.store';
 
 /** Save as new would fail in the same way, so a failed overwrite does not fall back to it. */
-const DESTINATION_INDEPENDENT_CODES: SaveErrorCode[] = ['storageFull', 'stagingFailed'];
+const DESTINATION_INDEPENDENT_CODES: SaveErrorCode[] = [
+  'storageFull',
+  'stagingFailed',
+  'tooManyFormats',
+];
 
 type SaveMode = 'overwrite' | 'new';
 
