@@ -3,6 +3,7 @@ import { confirmPhotos } from '@/actions/photos/confirmPhotos';
 import { changeQueueStep } from '@/actions/photos/photoQueue';
 import { startInsertion } from '@/actions/photos/startPhotoQueue';
 import { takePhoto } from '@/actions/photos/takePhoto';
+import type { Services } from '@/services/services';
 import { usePhotoQueueStore } from '@/stores/photoQueue.store';
 import { useSelectionStore } from '@/stores/selection.store';
 import { getActiveSheet } from '@/stores/workbook.store';
@@ -14,7 +15,7 @@ import type { TestDevice } from './testDevice';
 import { parseCell, parseRange } from './workbooks';
 
 export const enterValue = (
-  { services }: Pick<TestDevice, 'services'>,
+  { services }: { services: Services },
   reference: string,
   value: CellValue,
 ): Promise<boolean> =>
