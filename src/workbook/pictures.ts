@@ -1,6 +1,7 @@
 import sortedIndex from 'lodash/sortedIndex';
 
 import { memoizeByIdentity } from '@/helpers/memoizeByIdentity';
+import { memoizeWeakly } from '@/helpers/memoizeWeakly';
 
 import {
   getAnchorRange,
@@ -73,13 +74,7 @@ const buildPictureIndex = (sheet: Sheet): PictureIndex => {
   return { entries, firstRows: entries.map(({ area }) => area.firstRow), unownedPictures };
 };
 
-const pictureIndexCache = new WeakMap<Sheet, PictureIndex>();
-
-const getPictureIndex = (sheet: Sheet): PictureIndex => {
-  const index = pictureIndexCache.get(sheet) ?? buildPictureIndex(sheet);
-  pictureIndexCache.set(sheet, index);
-  return index;
-};
+const getPictureIndex = memoizeWeakly(buildPictureIndex);
 
 /** The pictures that belong to the cells and merged areas of `area`, in row-major order. */
 export const findPicturesInArea = (sheet: Sheet, area: Range): Picture[] => {

@@ -1,10 +1,10 @@
+import { memoizeWeakly } from '@/helpers/memoizeWeakly';
+
 import type { Anchor } from './drawing';
 import { getMerges } from './merges';
 import { getPictures } from './pictures';
 import type { CellPosition, Range } from './range';
 import { getCellSource, type Sheet } from './workbook';
-
-const usedRangeCache = new WeakMap<Sheet, Range>();
 
 const getLastAnchorCell = (anchor: Anchor): CellPosition => {
   if (anchor.kind === 'absolute') return { row: 0, column: 0 };
@@ -32,8 +32,4 @@ const computeUsedRange = (sheet: Sheet): Range => {
 };
 
 /** The range from A1 that contains every stored or edited cell, merged area and anchor cell. */
-export const getUsedRange = (sheet: Sheet): Range => {
-  const range = usedRangeCache.get(sheet) ?? computeUsedRange(sheet);
-  usedRangeCache.set(sheet, range);
-  return range;
-};
+export const getUsedRange = memoizeWeakly(computeUsedRange);

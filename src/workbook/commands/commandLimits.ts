@@ -39,7 +39,7 @@ export const assertPhotoSize = (size: PhotoSize): void => {
 };
 
 /** Throws when applying `entry` would take the saved file past `MAX_FILE_BYTES`. */
-export const assertFileSize = (workbook: Workbook, entry: UndoEntry): void => {
+export const assertSavedFileSize = (workbook: Workbook, entry: UndoEntry): void => {
   const sizeBytes = estimateFileSize(applyPatch(workbook, entry.after));
   if (sizeBytes <= MAX_FILE_BYTES) return;
   throw new CommandError(

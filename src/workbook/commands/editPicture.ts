@@ -7,7 +7,7 @@ import { findPicture, getPictureArea } from '../pictures';
 import type { Range } from '../range';
 import type { Sheet, Workbook } from '../workbook';
 import { CommandError } from './CommandError';
-import { assertFileSize, assertPhotoSize } from './commandLimits';
+import { assertPhotoSize, assertSavedFileSize } from './commandLimits';
 import { removePictures, updatePicture } from './pictureEntries';
 import { pinPhotoRows } from './refitPictures';
 import { createUndoEntry } from './undoEntry';
@@ -57,7 +57,7 @@ export const replacePictureMedia = (
   };
   const changes = pinPhotoRows(sheet, [{ key: pictureId, value }]);
   const entry = createUndoEntry('Change photo', sheet, [area], changes);
-  assertFileSize(workbook, entry);
+  assertSavedFileSize(workbook, entry);
   return entry;
 };
 

@@ -12,7 +12,7 @@ import { findPicturesInArea } from '../pictures';
 import { createRange, getFirstCell, type Range } from '../range';
 import type { Sheet, Workbook } from '../workbook';
 import { updateRanges } from './cellEntries';
-import { assertFileSize, assertPhotoSize } from './commandLimits';
+import { assertPhotoSize, assertSavedFileSize } from './commandLimits';
 import { composeChanges } from './composeChanges';
 import { addPictures, type NewPicture, removePictures } from './pictureEntries';
 import { pinPhotoRows, refitPictures } from './refitPictures';
@@ -116,6 +116,6 @@ export const insertPhotos = (
   );
   const label = `Insert ${formatCount(insertions.length, 'photo')}`;
   const entry = createUndoEntry(label, sheet, targetRanges, changes);
-  assertFileSize(workbook, entry);
+  assertSavedFileSize(workbook, entry);
   return entry;
 };

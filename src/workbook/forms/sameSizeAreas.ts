@@ -2,6 +2,8 @@ import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 import union from 'lodash/union';
 
+import { memoizeWeakly } from '@/helpers/memoizeWeakly';
+
 import type { Size } from '../drawing';
 import { getColumnWidth, getRangeSize } from '../geometry';
 import { getCellArea, getMerges } from '../merges';
@@ -11,7 +13,7 @@ import { getUsedRange } from '../usedRange';
 import { getCellSource, type Sheet } from '../workbook';
 import { isSimilarLength } from './areas';
 
-const sameSizeAreaCache = new WeakMap<Sheet, Map<string, Range[]>>();
+const getAreaCache = memoizeWeakly<Sheet, Map<string, Range[]>>(() => new Map());
 
 const listSameSizeMerges = (sheet: Sheet, area: Range, size: Size): Range[] =>
   getMerges(sheet).filter((merge) => {
@@ -47,13 +49,13 @@ const listSameSizeCells = (sheet: Sheet, size: Size): Range[] => {
 export const listSameSizeAreas = (sheet: Sheet, area: Range): Range[] => {
   const size = getRangeSize(sheet, area);
   const key = `${countCells(area)}:${size.width}:${size.height}`;
-  const areasByKey = sameSizeAreaCache.get(sheet) ?? new Map<string, Range[]>();
+  const areasByKey = getAreaCache(sheet);
   const areas =
     areasByKey.get(key) ??
     (countCells(area) > 1
       ? listSameSizeMerges(sheet, area, size)
       : listSameSizeCells(sheet, size)
     ).sort(compareRanges);
-  sameSizeAreaCache.set(sheet, areasByKey.set(key, areas));
+  areasByKey.set(key, areas);
   return areas;
 };

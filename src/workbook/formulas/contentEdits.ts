@@ -2,7 +2,7 @@ import type { CellContent } from '../cell';
 import type { CellPosition } from '../range';
 import type { Sheet } from '../workbook';
 
-export interface ContentEdit extends CellPosition {
+interface ContentEdit extends CellPosition {
   sheetId: string;
   content: CellContent;
 }

@@ -1,3 +1,4 @@
+import { memoizeWeakly } from '@/helpers/memoizeWeakly';
 import { yieldWhenDue } from '@/helpers/task';
 
 import { createRange, getFirstCell, type Range } from '../range';
@@ -32,7 +33,7 @@ interface CachedIndex {
   index: Promise<FormulaIndex>;
 }
 
-const indexCache = new WeakMap<SheetSource, Map<string, CachedIndex>>();
+const getIndexCache = memoizeWeakly<SheetSource, Map<string, CachedIndex>>(() => new Map());
 
 const addFormula = (index: FormulaIndex, formula: IndexedFormula): void => {
   const { references, isIncomplete, readsSheetTab } = formula.precedents;
@@ -77,8 +78,7 @@ const buildFormulaIndex = async (workbook: Workbook, sheet: Sheet): Promise<Form
 
 /** Loads `sheet` and indexes its formulas once, and again when a new tab order affects them. */
 export const getFormulaIndex = async (workbook: Workbook, sheet: Sheet): Promise<FormulaIndex> => {
-  const indexesBySheetId = indexCache.get(sheet.source) ?? new Map<string, CachedIndex>();
-  indexCache.set(sheet.source, indexesBySheetId);
+  const indexesBySheetId = getIndexCache(sheet.source);
   const sheetOrderKey = workbook.sheets.map(({ id }) => id).join();
   const cached = indexesBySheetId.get(sheet.id);
   if (cached) {

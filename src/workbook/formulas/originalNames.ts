@@ -1,3 +1,5 @@
+import { memoizeWeakly } from '@/helpers/memoizeWeakly';
+
 import type { Formula } from '../cell';
 import type { DefinedName, SheetSource, Table, WorkbookSource } from '../source';
 import type { Sheet, Workbook } from '../workbook';
@@ -10,7 +12,7 @@ export interface FormulaScope {
   sheetIdsBySourceId?: Formula['sheetIdsBySourceId'];
 }
 
-export interface OwnedTable {
+interface OwnedTable {
   table: Table;
   owner: SheetSource;
 }
@@ -21,8 +23,6 @@ interface NameIndex {
   tables: Map<string, OwnedTable>;
   definedNames: Map<string, DefinedName>;
 }
-
-const nameIndexCache = new WeakMap<WorkbookSource, NameIndex>();
 
 const getDefinedNameKey = (name: string, scopeSourceId: string | null): string =>
   `${scopeSourceId ?? ''}!${name.toLowerCase()}`;
@@ -39,22 +39,20 @@ const buildNameIndex = ({ sheets, definedNames }: WorkbookSource): NameIndex => 
   ),
 });
 
-const getNameIndex = ({ source }: Workbook): NameIndex => {
-  const index = nameIndexCache.get(source) ?? buildNameIndex(source);
-  nameIndexCache.set(source, index);
-  return index;
-};
+const getNameIndex = memoizeWeakly(buildNameIndex);
 
 export const findSheetSource = (workbook: Workbook, name: string): SheetSource | undefined =>
-  getNameIndex(workbook).sheets.get(name.toLowerCase());
+  getNameIndex(workbook.source).sheets.get(name.toLowerCase());
 
 export const findTable = (workbook: Workbook, name: string): OwnedTable | undefined =>
-  getNameIndex(workbook).tables.get(name.toLowerCase());
+  getNameIndex(workbook.source).tables.get(name.toLowerCase());
 
 /** A quick test that avoids tokenizing `text`. It may also be true for a part of a longer name. */
 export const mentionsTable = (workbook: Workbook, text: string): boolean => {
   const lowerCaseText = text.toLowerCase();
-  return [...getNameIndex(workbook).tables.keys()].some((name) => lowerCaseText.includes(name));
+  return [...getNameIndex(workbook.source).tables.keys()].some((name) =>
+    lowerCaseText.includes(name),
+  );
 };
 
 /** A name that is local to `scopeSourceId` hides a workbook-wide one. */
@@ -63,7 +61,7 @@ export const findDefinedName = (
   name: string,
   scopeSourceId: string,
 ): DefinedName | undefined => {
-  const { definedNames } = getNameIndex(workbook);
+  const { definedNames } = getNameIndex(workbook.source);
   return (
     definedNames.get(getDefinedNameKey(name, scopeSourceId)) ??
     definedNames.get(getDefinedNameKey(name, null))

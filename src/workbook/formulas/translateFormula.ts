@@ -8,7 +8,7 @@ import {
 } from '@borgar/fx';
 
 import type { Formula } from '../cell';
-import { findSheet, type Sheet, type Workbook } from '../workbook';
+import { findSheet, isSheetCopy, isSheetRenamed, type Sheet, type Workbook } from '../workbook';
 import {
   findSheetSource,
   findTable,
@@ -75,9 +75,9 @@ const translateToken = (scope: FormulaScope, token: Token): string => {
 
 /** Whether any name of the original file now denotes a sheet or table with another name. */
 export const needsTranslation = (workbook: Workbook, sheet: Sheet | null): boolean => {
-  if (sheet && sheet.id !== sheet.source.id) return true;
+  if (sheet && isSheetCopy(sheet)) return true;
   const unchangedSheets = workbook.sheets.filter(
-    ({ id, name, source }) => id === source.id && name === source.name,
+    (candidate) => !isSheetCopy(candidate) && !isSheetRenamed(candidate),
   );
   return unchangedSheets.length !== workbook.source.sheets.length;
 };

@@ -1,6 +1,6 @@
 import { yieldWhenDue } from '@/helpers/task';
 import { skipIfUnreadable } from '@/workbook/fileErrors';
-import type { Sheet } from '@/workbook/workbook';
+import { isSheetCopy, type Sheet } from '@/workbook/workbook';
 
 import type { XlsxSheetSource } from '../../xlsxSource';
 import { getLocalName } from '../../xml/query';
@@ -44,7 +44,7 @@ export class SheetPart {
   }
 
   get isCopy(): boolean {
-    return this.sheet.id !== this.source.id;
+    return isSheetCopy(this.sheet);
   }
 
   get isChanged(): boolean {

@@ -2,7 +2,7 @@ import chunk from 'lodash/chunk';
 
 import { skipIfUnreadable } from '@/workbook/fileErrors';
 import { translateFormula } from '@/workbook/formulas/translateFormula';
-import type { Workbook } from '@/workbook/workbook';
+import { isSheetCopy, type Workbook } from '@/workbook/workbook';
 
 import { setAttribute, setText } from '../../xml/edit';
 import { escapeXml } from '../../xml/escape';
@@ -38,7 +38,7 @@ const parseGroups = (headings: XmlElement, titles: XmlElement): TitleGroup[] => 
  * copies.
  */
 const translateNameTitle = (workbook: Workbook, text: string): string[] => {
-  const scopes = [null, ...workbook.sheets.filter(({ id, source }) => id !== source.id)];
+  const scopes = [null, ...workbook.sheets.filter(isSheetCopy)];
   const titles = scopes.map((sheet) => translateFormula(workbook, sheet, { text }));
   return [...new Set(titles)].filter((title) => !title.includes('#REF!'));
 };

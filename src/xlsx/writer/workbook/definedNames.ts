@@ -1,5 +1,5 @@
-import { findDefinedName } from '@/workbook/formulas/originalNames';
 import { forEachInBatches } from '@/helpers/forEachInBatches';
+import { findDefinedName } from '@/workbook/formulas/originalNames';
 import { translateFormula } from '@/workbook/formulas/translateFormula';
 import type { DefinedName } from '@/workbook/source';
 import { isSheetCopy, type Sheet, type Workbook } from '@/workbook/workbook';

@@ -1,4 +1,4 @@
-import type { Sheet, Workbook } from '@/workbook/workbook';
+import { isSheetRenamed, type Sheet, type Workbook } from '@/workbook/workbook';
 
 import { encodeXstring } from '../../xml/escape';
 import { copyPartTree } from '../copy/copyParts';
@@ -10,9 +10,7 @@ import { SheetPart } from '../sheet/SheetPart';
 /** Whether a sheet has been copied, moved, renamed or deleted. */
 export const isSheetListChanged = ({ sheets, source }: Workbook): boolean =>
   sheets.length !== source.sheets.length ||
-  sheets.some(
-    (sheet, index) => sheet.id !== source.sheets[index]?.id || sheet.name !== sheet.source.name,
-  );
+  sheets.some((sheet, index) => sheet.id !== source.sheets[index]?.id || isSheetRenamed(sheet));
 
 const copyTab = async (context: SaveContext, sheet: Sheet, tabId: number): Promise<Tab> => {
   const { source, elementXml } = getOriginalTab(context, sheet.source.id);
