@@ -1,5 +1,5 @@
 import { buildXlsx } from '@test/buildXlsx';
-import { renderApp, renderWorkbook } from '@test/renderApp';
+import { pressControl, renderApp, renderWorkbook } from '@test/renderApp';
 import { openTestSession } from '@test/session';
 import { enterValue, takeShots } from '@test/sessionEdits';
 import { screen } from 'expo-router/testing-library';
@@ -39,4 +39,25 @@ it('limits the iOS back swipe to the screen edge in both stacks', async () => {
     { fullScreenSwipeEnabled: false },
     { fullScreenSwipeEnabled: false },
   ]);
+});
+
+describe('an invisible layer over the grid has a background, which stops Android gestures', () => {
+  it('under the menu', async () => {
+    await renderWorkbook(workbookBytes);
+
+    await pressControl('More');
+
+    expect(screen.getByLabelText('Close menu')).toHaveStyle({ backgroundColor: '#00000001' });
+  });
+
+  it('under a bottom sheet', async () => {
+    await renderWorkbook(workbookBytes);
+
+    await pressControl('More');
+    await pressControl('Sheet options', 'menuitem');
+
+    expect(screen.UNSAFE_getAllByType(ScreenStackItem).at(-1)?.props).toMatchObject({
+      contentStyle: expect.arrayContaining([{ backgroundColor: '#00000001' }]) as unknown,
+    });
+  });
 });

@@ -11,13 +11,13 @@ import type { Services } from '@/services/services';
 import { useClipboardStore } from '@/stores/clipboard.store';
 import { useSelectionStore } from '@/stores/selection.store';
 import { useSession } from '@/stores/workbook.store';
-import { colors, radii } from '@/theme/tokens';
+import { colors, radii, TOUCH_BLOCKING_COLOR } from '@/theme/tokens';
 
 import { useServices } from '../ServicesContext';
 import { useIsLandscape } from '../useIsLandscape';
 import { MenuItem } from './MenuItem';
 
-const MODAL_THEME = { colors: { backdrop: 'transparent' } };
+const MODAL_THEME = { colors: { backdrop: TOUCH_BLOCKING_COLOR } };
 const TOOLBAR_THICKNESS = 56;
 
 const getCopyDisabledReason = (rangeCount: number): string | null => {
