@@ -24,6 +24,7 @@ interface ButtonProps {
   disabled?: boolean;
   /** Replaces `label` as the accessible name. */
   accessibilityLabel?: string;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -36,6 +37,7 @@ export const Button = ({
   isCompact = false,
   disabled = false,
   accessibilityLabel = label,
+  maxFontSizeMultiplier,
   style,
 }: ButtonProps): ReactNode => {
   const { backgroundColor, color } = VARIANT_COLORS[variant];
@@ -55,6 +57,7 @@ export const Button = ({
       <View className="flex-row items-center justify-center gap-2 px-3 py-2">
         {icon && <Icon name={icon} size={22} color={color} />}
         <Text
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           className={`shrink text-center font-semibold ${isCompact ? 'text-body' : 'text-label'}`}
           style={{ color }}
         >

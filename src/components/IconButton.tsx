@@ -6,11 +6,18 @@ import { colors } from '@/theme/tokens';
 
 import { Icon } from './Icon';
 
+const VARIANT_CLASS_NAMES = {
+  plain: 'border-transparent bg-transparent',
+  primary: 'border-primary bg-primary',
+  secondary: 'border-surfaceVariant bg-surfaceVariant',
+};
+
 interface IconButtonProps {
   icon: IconName;
   /** The accessible name. */
   label: string;
   onPress: () => void;
+  variant?: keyof typeof VARIANT_CLASS_NAMES;
   /** When defined, the button is a switch, which is green while true. */
   isActive?: boolean;
   disabled?: boolean;
@@ -20,6 +27,7 @@ export const IconButton = ({
   icon,
   label,
   onPress,
+  variant = 'plain',
   isActive,
   disabled = false,
 }: IconButtonProps): ReactNode => {
@@ -32,7 +40,7 @@ export const IconButton = ({
       disabled={disabled}
       onPress={() => onPress()}
       className={`size-11 items-center justify-center rounded-control border active:bg-outline ${
-        isActive ? 'border-accentOutline bg-accentContainer' : 'border-transparent bg-transparent'
+        isActive ? 'border-accentOutline bg-accentContainer' : VARIANT_CLASS_NAMES[variant]
       }`}
     >
       <Icon name={icon} color={disabled ? colors.textDisabled : enabledColor} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, Text, View } from 'react-native';
 
+import { getOptionStyle } from '@/theme/optionStyle';
 import { colors } from '@/theme/tokens';
 
 import { Icon } from './Icon';
@@ -30,11 +31,8 @@ export const RadioCard = ({
       accessibilityHint={description}
       disabled={disabled}
       onPress={() => onPress()}
-      className={`min-h-16 flex-row items-center gap-3 rounded-control border px-3 py-2.5 active:opacity-70 ${
-        isSelected
-          ? 'border-accentOutline bg-accentContainer'
-          : 'border-surfaceVariant bg-surfaceVariant'
-      }`}
+      className="min-h-16 flex-row items-center gap-3 rounded-control border px-3 py-2.5 active:opacity-70"
+      style={getOptionStyle(isSelected)}
     >
       <Icon
         name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}

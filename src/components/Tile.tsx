@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { Pressable, Text } from 'react-native';
 
 import type { IconName } from '@/theme/iconName';
-import { colors } from '@/theme/tokens';
+import { getOptionStyle } from '@/theme/optionStyle';
+import { colors, maxFontScales } from '@/theme/tokens';
 
 import { Icon } from './Icon';
 
@@ -34,15 +35,12 @@ export const Tile = ({
       aria-checked={isSelected}
       disabled={disabled}
       onPress={() => onPress()}
-      className={`min-h-[68px] flex-1 items-center justify-center gap-1 rounded-control border py-2 active:opacity-70 ${
-        isSelected
-          ? 'border-accentOutline bg-accentContainer'
-          : 'border-surfaceVariant bg-surfaceVariant'
-      } ${disabled ? 'opacity-40' : 'opacity-100'}`}
+      className={`min-h-[68px] flex-1 items-center justify-center gap-1 rounded-control border py-2 active:opacity-70 ${disabled ? 'opacity-40' : 'opacity-100'}`}
+      style={getOptionStyle(isSelected)}
     >
       <Icon name={icon} color={color} />
       <Text
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={maxFontScales.compact}
         className="text-center font-medium text-[12px] leading-4"
         style={{ color }}
       >

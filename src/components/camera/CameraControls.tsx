@@ -5,6 +5,7 @@ import { changeQueueStep } from '@/actions/photos/photoQueue';
 import { skipTarget } from '@/actions/photos/takePhoto';
 import { usePhotoQueueStore } from '@/stores/photoQueue.store';
 import { findPhotoAtTarget, type PhotoQueue } from '@/stores/photoQueueEvents';
+import { maxFontScales } from '@/theme/tokens';
 
 import { Button } from '../Button';
 import { useServices } from '../ServicesContext';
@@ -38,6 +39,7 @@ export const CameraControls = ({
       <View className={slotClassName}>
         {hasTarget && (
           <Button
+            maxFontSizeMultiplier={maxFontScales.compact}
             label={findPhotoAtTarget(queue, queue.currentTargetIndex) ? 'Keep' : 'Skip'}
             onPress={() => void skipTarget(services)}
           />
@@ -51,6 +53,7 @@ export const CameraControls = ({
       <View className={slotClassName}>
         {queue.photos.length > 0 && (
           <Button
+            maxFontSizeMultiplier={maxFontScales.compact}
             label="Done"
             variant="primary"
             onPress={() => void changeQueueStep(services, 'preview')}

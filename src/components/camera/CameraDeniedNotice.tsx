@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Text, View } from 'react-native';
+
+import { Callout } from '@/components/Callout';
 
 import { Button } from '../Button';
 import { useServices } from '../ServicesContext';
@@ -9,12 +10,8 @@ export const CameraDeniedNotice = (): ReactNode => {
   const { camera } = useServices();
   const { title, message } = CAMERA_PROBLEMS.denied;
   return (
-    <View aria-live="polite" className="gap-2 rounded-control border border-warningOutline p-4">
-      <Text role="heading" className="font-medium text-label text-warning">
-        {title}
-      </Text>
-      <Text className="font-regular text-body text-textSecondary">{message}</Text>
+    <Callout title={title} message={message}>
       <Button label="Open settings" isCompact onPress={() => void camera.openSystemSettings()} />
-    </View>
+    </Callout>
   );
 };

@@ -4,6 +4,7 @@ import { Text, View } from 'react-native';
 import type { CameraCapabilities, FlashMode } from '@/services/camera';
 import type { PhotoQueue } from '@/stores/photoQueueEvents';
 import type { IconName } from '@/theme/iconName';
+import { maxFontScales } from '@/theme/tokens';
 
 import { IconButton } from '../IconButton';
 
@@ -42,7 +43,10 @@ export const CameraToolbar = ({
         <IconButton icon="close" label="Close camera" onPress={onClose} />
       </View>
       <View className="rounded-full bg-surfaceVariant px-3 py-1.5">
-        <Text maxFontSizeMultiplier={1.5} className="font-medium text-[14px] leading-5 text-text">
+        <Text
+          maxFontSizeMultiplier={maxFontScales.title}
+          className="font-medium text-[14px] leading-5 text-text"
+        >
           {queue.photos.length} of {queue.targets.length.toLocaleString('en-GB')}
         </Text>
       </View>

@@ -2,6 +2,7 @@ import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { selectTarget, takePhoto } from '@/actions/photos/takePhoto';
+import { Callout } from '@/components/Callout';
 import type { CameraHandle } from '@/services/camera';
 import type { PhotoQueue } from '@/stores/photoQueueEvents';
 
@@ -11,7 +12,6 @@ import { useIsLandscape } from '../useIsLandscape';
 import { CameraControls } from './CameraControls';
 import { CameraProblemNotice } from './CameraProblemNotice';
 import { CameraToolbar, type Lighting } from './CameraToolbar';
-import { CaptureError } from './CaptureError';
 import { TargetBanner } from './TargetBanner';
 import { useCameraSession } from './useCameraSession';
 import { Viewfinder } from './Viewfinder';
@@ -69,7 +69,12 @@ export const GuidedCamera = ({ queue, onClose }: GuidedCameraProps): ReactNode =
             />
             <View className="absolute inset-x-3 top-3 gap-2">
               <TargetBanner queue={queue} />
-              {hasCaptureFailed && <CaptureError />}
+              {hasCaptureFailed && (
+                <Callout
+                  title="That shot failed"
+                  message="Any earlier photos are safe. Take this one again."
+                />
+              )}
             </View>
           </>
         )}

@@ -4,7 +4,7 @@ import { Text, View } from 'react-native';
 import { getTargetRange, getTargetReference } from '@/actions/photos/queueTargets';
 import { formatCount } from '@/helpers/formatCount';
 import { findPhotoAtTarget, type PhotoQueue } from '@/stores/photoQueueEvents';
-import { colors } from '@/theme/tokens';
+import { colors, maxFontScales } from '@/theme/tokens';
 
 import { Icon } from '../Icon';
 import { useTargetLabel } from '../photos/useTargetLabel';
@@ -24,10 +24,21 @@ interface BannerTextProps {
 
 const BannerText = ({ title, hint }: BannerTextProps): ReactNode => (
   <View className="flex-1">
-    <Text numberOfLines={2} className="font-medium text-label text-text">
+    <Text
+      maxFontSizeMultiplier={maxFontScales.compact}
+      numberOfLines={2}
+      className="font-medium text-label text-text"
+    >
       {title}
     </Text>
-    {hint && <Text className="font-regular text-caption text-neutral-300">{hint}</Text>}
+    {hint && (
+      <Text
+        maxFontSizeMultiplier={maxFontScales.compact}
+        className="font-regular text-caption text-neutral-300"
+      >
+        {hint}
+      </Text>
+    )}
   </View>
 );
 
@@ -37,7 +48,10 @@ const CurrentTarget = ({ queue, targetIndex }: CurrentTargetProps): ReactNode =>
   return (
     <>
       <View className={`rounded-lg px-2.5 py-1.5 ${isRetake ? 'bg-warning' : 'bg-primary'}`}>
-        <Text className={`font-semibold text-body ${isRetake ? 'text-background' : 'text-text'}`}>
+        <Text
+          maxFontSizeMultiplier={maxFontScales.compact}
+          className={`font-semibold text-body ${isRetake ? 'text-background' : 'text-text'}`}
+        >
           {getTargetReference(queue, targetIndex)}
         </Text>
       </View>

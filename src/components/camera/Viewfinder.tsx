@@ -1,9 +1,9 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { ActivityIndicator, Pressable, Text, View } from 'react-native';
+import { Pressable, Text, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { LoadingMessage } from '@/components/LoadingMessage';
 import type { CameraHandle, FocusPoint } from '@/services/camera';
-import { colors } from '@/theme/tokens';
 
 import { useServices } from '../ServicesContext';
 import { FocusRing } from './FocusRing';
@@ -18,12 +18,7 @@ interface ViewfinderProps {
   onFocusRequest: CameraHandle['focusAtPoint'];
 }
 
-const StartingIndicator = (): ReactNode => (
-  <View className="absolute inset-0 items-center justify-center gap-3 bg-surface">
-    <ActivityIndicator aria-hidden size="large" color={colors.accent} />
-    <Text className="font-regular text-body text-textSecondary">Starting the camera…</Text>
-  </View>
-);
+const STARTING_MESSAGE = 'Starting the camera…';
 
 /** The live picture, with tap to focus and pinch to zoom. The camera stops in the background. */
 export const Viewfinder = ({
@@ -38,7 +33,7 @@ export const Viewfinder = ({
   const [pinchStartZoom, setPinchStartZoom] = useState(1);
   const [focusPoint, setFocusPoint] = useState<FocusPoint | null>(null);
   const { capabilities, isRunning, viewHandlers } = session;
-  if (!capabilities) return <StartingIndicator />;
+  if (!capabilities) return <LoadingMessage message={STARTING_MESSAGE} />;
 
   const focusAtPoint = async (point: FocusPoint): Promise<void> => {
     setFocusPoint(point);
@@ -78,7 +73,7 @@ export const Viewfinder = ({
           <Text className="font-semibold text-caption text-text">{formatZoom(zoom)}</Text>
         </Pressable>
       ) : (
-        <StartingIndicator />
+        <LoadingMessage message={STARTING_MESSAGE} />
       )}
     </>
   );

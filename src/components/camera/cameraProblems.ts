@@ -1,9 +1,10 @@
 import type { ComponentProps } from 'react';
 
-import type { StateMessage } from '../workbook/StateMessage';
+import type { StateMessage } from '@/components/StateMessage';
+
 import type { CameraProblem } from './useCameraSession';
 
-export const CAMERA_PROBLEMS: Record<CameraProblem, ComponentProps<typeof StateMessage>> = {
+export const CAMERA_PROBLEMS = {
   denied: {
     icon: 'camera-off-outline',
     title: 'Camera access is off',
@@ -20,4 +21,4 @@ export const CAMERA_PROBLEMS: Record<CameraProblem, ComponentProps<typeof StateM
     title: 'The camera stopped',
     message: 'Your shots are safe. Close any other app that uses the camera, then try again.',
   },
-};
+} satisfies Record<CameraProblem, ComponentProps<typeof StateMessage>>;

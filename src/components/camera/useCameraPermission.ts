@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 
+import { subscribeToAppState } from '@/components/subscribeToAppState';
+
 import { useServices } from '../ServicesContext';
-import { subscribeToAppState } from './useIsAppActive';
 
 interface CameraPermission {
   /** `unknown` until a request is refused, because Android reports a first denial as undecided. */

@@ -1,10 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-export const subscribeToAppState = (onChange: () => void): (() => void) => {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-};
+import { subscribeToAppState } from '@/components/subscribeToAppState';
 
 export const useIsAppActive = (): boolean =>
   useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');

@@ -2,6 +2,8 @@ import clamp from 'lodash/clamp';
 import type { ReactNode } from 'react';
 import { Text, useWindowDimensions, View } from 'react-native';
 
+import { parseWholeNumber } from '@/components/parseWholeNumber';
+
 import { FieldError } from '../FieldError';
 import { IconButton } from '../IconButton';
 import { TextField } from '../TextField';
@@ -18,8 +20,8 @@ export interface LengthInput {
 
 /** Returns null unless `text` is a whole number within the limits. */
 export const parseLength = ({ text, min, max }: LengthInput): number | null => {
-  const length = Number(text);
-  return /^\d+$/.test(text.trim()) && length >= min && length <= max ? length : null;
+  const length = parseWholeNumber(text);
+  return length !== null && length >= min && length <= max ? length : null;
 };
 
 interface LengthStepperProps extends LengthInput {
@@ -38,19 +40,18 @@ export const LengthStepper = ({
 }: LengthStepperProps): ReactNode => {
   const { fontScale } = useWindowDimensions();
   const stepLength = (offset: number): void =>
-    onChangeText(String(clamp((parseInt(text, 10) || 0) + offset, min, max)));
+    onChangeText(String(clamp((parseWholeNumber(text) ?? 0) + offset, min, max)));
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text className="font-medium text-label text-text">{label}</Text>
         <View className="flex-row items-center gap-2">
-          <View className="rounded-control bg-surfaceVariant">
-            <IconButton
-              icon="minus"
-              label={`Decrease ${label.toLowerCase()}`}
-              onPress={() => stepLength(-STEP_LENGTH)}
-            />
-          </View>
+          <IconButton
+            variant="secondary"
+            icon="minus"
+            label={`Decrease ${label.toLowerCase()}`}
+            onPress={() => stepLength(-STEP_LENGTH)}
+          />
           <View style={{ width: FIELD_WIDTH * fontScale }}>
             <TextField
               isInBottomSheet
@@ -64,13 +65,12 @@ export const LengthStepper = ({
               onChangeText={onChangeText}
             />
           </View>
-          <View className="rounded-control bg-surfaceVariant">
-            <IconButton
-              icon="plus"
-              label={`Increase ${label.toLowerCase()}`}
-              onPress={() => stepLength(STEP_LENGTH)}
-            />
-          </View>
+          <IconButton
+            variant="secondary"
+            icon="plus"
+            label={`Increase ${label.toLowerCase()}`}
+            onPress={() => stepLength(STEP_LENGTH)}
+          />
         </View>
       </View>
       <FieldError message={isInvalid ? `Enter a whole number from ${min} to ${max}.` : null} />

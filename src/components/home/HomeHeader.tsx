@@ -4,13 +4,14 @@ import { Text, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Logo } from '@/components/Logo';
+import { maxFontScales } from '@/theme/tokens';
 
 export const HomeHeader = (): ReactNode => (
   <View className="flex-row items-center gap-3 pb-4 pl-5 pr-2.5 pt-3">
     <Logo size={36} />
     <Text
       role="heading"
-      maxFontSizeMultiplier={1.4}
+      maxFontSizeMultiplier={maxFontScales.compact}
       className="flex-1 font-bold text-display text-text"
     >
       Cellshot

@@ -3,7 +3,7 @@ import { Pressable, Text, View } from 'react-native';
 
 import { usePhotoQueueStore } from '@/stores/photoQueue.store';
 import type { QueuedPhoto } from '@/stores/photoQueueEvents';
-import { colors } from '@/theme/tokens';
+import { colors, maxFontScales } from '@/theme/tokens';
 
 import { Icon } from '../Icon';
 import { PhotoPlaceholder } from './PhotoPlaceholder';
@@ -62,7 +62,7 @@ export const TargetThumbnail = ({
     </View>
     <Text
       numberOfLines={1}
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={maxFontScales.compact}
       className={`text-icon ${isCurrent ? 'font-semibold text-accent' : 'font-medium text-textSecondary'}`}
     >
       {reference}

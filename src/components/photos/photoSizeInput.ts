@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp';
 
+import { parseWholeNumber } from '@/components/parseWholeNumber';
 import type { PhotoSize, Size, SizeMode } from '@/workbook/drawing';
 import { isValidCustomLength, MAX_CUSTOM_LENGTH, MIN_CUSTOM_LENGTH } from '@/workbook/photoLayout';
 
@@ -44,8 +45,8 @@ export const changeSizeMode = (
 
 /** Returns null unless `text` is a whole number within the limits of a custom size. */
 export const parseCustomLength = (text: string): number | null => {
-  const digits = text.normalize('NFKC').trim();
-  return /^\d+$/.test(digits) && isValidCustomLength(Number(digits)) ? Number(digits) : null;
+  const length = parseWholeNumber(text);
+  return length !== null && isValidCustomLength(length) ? length : null;
 };
 
 /** Returns null for an invalid custom size. */

@@ -1,10 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { ActivityIndicator, Text, View } from 'react-native';
 
+import { LoadingMessage } from '@/components/LoadingMessage';
+import { StateMessage } from '@/components/StateMessage';
 import { type ProcessingFailure, usePhotoQueueStore } from '@/stores/photoQueue.store';
-import { colors } from '@/theme/tokens';
-
-import { StateMessage } from '../workbook/StateMessage';
 
 const FAILURE_NOTICES: Record<ProcessingFailure, ComponentProps<typeof StateMessage>> = {
   unreadable: {
@@ -31,10 +29,5 @@ interface UnprocessedPhotoProps {
 export const UnprocessedPhoto = ({ photoId }: UnprocessedPhotoProps): ReactNode => {
   const failure = usePhotoQueueStore(({ failures }) => failures.get(photoId));
   if (failure) return <StateMessage isError {...FAILURE_NOTICES[failure]} />;
-  return (
-    <View className="flex-1 items-center justify-center gap-3">
-      <ActivityIndicator aria-hidden size="large" color={colors.accent} />
-      <Text className="font-regular text-body text-textSecondary">Preparing this photo…</Text>
-    </View>
-  );
+  return <LoadingMessage message="Preparing this photo…" />;
 };

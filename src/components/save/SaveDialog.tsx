@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { countInsertedPhotos } from '@/actions/drafts/countUnsavedPhotos';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
+import { Callout } from '@/components/Callout';
 import { DialogCard } from '@/components/DialogCard';
 import { Heading } from '@/components/Heading';
 import { formatCount } from '@/helpers/formatCount';
@@ -12,8 +13,8 @@ import type { Session } from '@/stores/workbook.store';
 import { estimateFileSize } from '@/workbook/fileSize';
 
 import { NewFileFields } from './NewFileFields';
+import { SAVE_NOTICES } from './saveMessages';
 import { SaveModeOptions } from './SaveModeOptions';
-import { SaveNotice } from './SaveNotice';
 import type { SaveFormState } from './useSaveForm';
 
 /** Returns "5 new photos · about 2.1 MB". */
@@ -47,7 +48,7 @@ export const SaveDialog = ({ session, form, onCancel }: SaveDialogProps): ReactN
   return (
     <DialogCard onDismiss={dismiss} footer={buttons}>
       <Heading title="Save" subtitle={subtitle} />
-      {error && error.code !== 'nameTaken' && <SaveNotice code={error.code} />}
+      {error && error.code !== 'nameTaken' && <Callout {...SAVE_NOTICES[error.code]} />}
       <SaveModeOptions saveTarget={saveTarget} form={form} />
       {mode === 'new' && <NewFileFields form={form} />}
     </DialogCard>

@@ -18,7 +18,7 @@ export const OVERWRITE_UNAVAILABLE_REASONS: Partial<Record<DocumentAccess, strin
 };
 
 /** A taken name is reported under the name field instead. */
-export type SaveNoticeCode = Exclude<SaveErrorCode, 'nameTaken'>;
+type SaveNoticeCode = Exclude<SaveErrorCode, 'nameTaken'>;
 
 export const SAVE_NOTICES: Record<SaveNoticeCode, { title: string; message: string }> = {
   originalChanged: {

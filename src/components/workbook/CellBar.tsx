@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { commitCellInput } from '@/actions/editing/cellInput';
 import { selectIsFinding, selectIsTyping, useEditorStore } from '@/stores/editor.store';
 import type { Sheet } from '@/workbook/workbook';
 
 import { FieldError } from '../FieldError';
-import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { useServices } from '../ServicesContext';
 import { CellContentField } from './CellContentField';
@@ -18,14 +17,12 @@ const TypingButtons = (): ReactNode => {
   return (
     <View className="-ml-1 flex-row gap-1">
       <IconButton icon="close" label="Cancel typing" onPress={endCellInput} />
-      <Pressable
-        role="button"
-        aria-label="Confirm typing"
+      <IconButton
+        icon="check"
+        label="Confirm typing"
+        variant="primary"
         onPress={() => commitCellInput(services)}
-        className="size-11 items-center justify-center rounded-control bg-primary active:opacity-70"
-      >
-        <Icon name="check" />
-      </Pressable>
+      />
     </View>
   );
 };
@@ -47,7 +44,7 @@ export const CellBar = ({ sheet }: CellBarProps): ReactNode => {
         {isFinding ? (
           <IconButton icon="close" label="Close Find" onPress={closeFind} />
         ) : (
-          <View className="min-h-11 flex-1 flex-row rounded-control bg-inputBackground">
+          <View className="min-h-11 flex-1 flex-row self-stretch rounded-control bg-inputBackground">
             {sheet && <CellContentField sheet={sheet} />}
           </View>
         )}

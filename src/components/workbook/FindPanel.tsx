@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { FlatList, Text, View } from 'react-native';
 
 import { goToMatch, goToRange } from '@/actions/editing/find';
+import { StateMessage } from '@/components/StateMessage';
 import { useEditorStore } from '@/stores/editor.store';
 import { MAX_MATCH_COUNT } from '@/workbook/findCells';
 import type { Range } from '@/workbook/range';
@@ -13,13 +14,12 @@ import {
 import type { Sheet } from '@/workbook/workbook';
 
 import { FindResultRow } from './FindResultRow';
-import { StateMessage } from './StateMessage';
 import { type CellSearch, useCellSearch } from './useCellSearch';
 
-const describeSearch = ({ status, matches, query }: CellSearch): string => {
+const describeSearch = ({ status, matches }: CellSearch): string => {
   if (status === 'searching') return 'Searching…';
   if (status === 'failed') return "Part of this sheet can't be read, so it can't be searched";
-  if (matches.length === 0) return `No cell contains “${query}”`;
+  if (matches.length === 0) return '';
   if (matches.length === 1) return '1 match';
   return matches.length < MAX_MATCH_COUNT
     ? `${matches.length} matches`

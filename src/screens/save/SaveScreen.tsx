@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,12 +7,13 @@ import { SavedDialog } from '@/components/save/SavedDialog';
 import { SaveDialog } from '@/components/save/SaveDialog';
 import { useSaveForm } from '@/components/save/useSaveForm';
 import { useServices } from '@/components/ServicesContext';
+import { useCloseRoute } from '@/components/useCloseRoute';
 import { selectIsDirty, useSession } from '@/stores/workbook.store';
 
 /** With the parameter `afterSave=close`, the workbook closes after it has been saved. */
 export const SaveScreen = (): ReactNode => {
   const services = useServices();
-  const navigation = useNavigation();
+  const closeRoute = useCloseRoute();
   const parameters = useLocalSearchParams<{ afterSave?: 'close' }>();
   const session = useSession((openSession) => openSession);
   const form = useSaveForm(session);
@@ -20,7 +21,7 @@ export const SaveScreen = (): ReactNode => {
 
   const closeDialog = (): void => {
     if (isSaved && parameters.afterSave === 'close') void closeWorkbook(services);
-    else if (navigation.isFocused()) navigation.goBack();
+    else closeRoute();
   };
 
   // The save's progress and questions have dialogs of their own.

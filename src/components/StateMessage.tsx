@@ -2,9 +2,9 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, Text, View } from 'react-native';
 
 import type { IconName } from '@/theme/iconName';
-import { colors } from '@/theme/tokens';
+import { colors, maxFontScales } from '@/theme/tokens';
 
-import { Icon } from '../Icon';
+import { Icon } from './Icon';
 
 interface StateMessageProps extends PropsWithChildren {
   icon: IconName;
@@ -33,6 +33,7 @@ export const StateMessage = ({
       <Text
         role="heading"
         numberOfLines={3}
+        maxFontSizeMultiplier={maxFontScales.title}
         className="text-center font-semibold text-title text-text"
       >
         {title}
