@@ -1,6 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useNavigation } from 'expo-router';
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,36 +7,60 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useObstructionStore } from '@/stores/obstruction.store';
 import { colors, radii } from '@/theme/tokens';
 
+import { useCloseRoute } from './useCloseRoute';
+import { useIsShortWindow } from './useIsShortWindow';
+
 const MAX_WIDTH = 480;
+const SIDE_PANEL_WIDTH = 360;
+const MIN_BOTTOM_PADDING = 20;
+/** Under 100, because after a rotation the library cannot move a sheet to position 0. */
+const MAX_HEIGHT_PERCENT = 98;
+const SIDE_PANEL_SNAP_POINTS = [`${MAX_HEIGHT_PERCENT}%`];
 const HANDLE_HEIGHT = 24;
 const ANIMATION_CONFIG = { duration: 200 };
 
 interface BottomSheetScreenProps extends PropsWithChildren {
-  /** False for a sheet whose effect on the grid the user needs to see. */
+  /**
+   * False for a sheet whose effect on the grid the user needs to see. In a short window such a sheet
+   * is a side panel, because it would otherwise cover the whole grid.
+   */
   hasScrim?: boolean;
 }
+
+/** Publishes the px that the caller covers, for as long as it is mounted. */
+const useObstruction = (bottomSheetHeight: number, sidePanelWidth: number): void => {
+  useEffect(() => {
+    const { setBottomSheetHeight, setSidePanelWidth } = useObstructionStore.getState();
+    setBottomSheetHeight(bottomSheetHeight);
+    setSidePanelWidth(sidePanelWidth);
+    return () => {
+      setBottomSheetHeight(0);
+      setSidePanelWidth(0);
+    };
+  }, [bottomSheetHeight, sidePanelWidth]);
+};
 
 /** The root of a picker route. Dragging it down or tapping outside it leaves the route. */
 export const BottomSheetScreen = ({
   hasScrim = true,
   children,
 }: BottomSheetScreenProps): ReactNode => {
-  const navigation = useNavigation();
+  const closeRoute = useCloseRoute();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const setBottomSheetHeight = useObstructionStore((state) => state.setBottomSheetHeight);
-  useEffect(() => () => setBottomSheetHeight(0), [setBottomSheetHeight]);
-
-  const closeSheet = (): void => {
-    if (navigation.isFocused()) navigation.goBack();
-  };
+  const isSidePanel = useIsShortWindow() && !hasScrim;
+  const [sheetHeight, setSheetHeight] = useState(0);
+  useObstruction(isSidePanel ? 0 : sheetHeight, isSidePanel ? SIDE_PANEL_WIDTH : 0);
+  const margins = isSidePanel
+    ? { marginLeft: window.width - insets.right - SIDE_PANEL_WIDTH }
+    : { marginHorizontal: Math.max((window.width - MAX_WIDTH) / 2, 0) };
 
   return (
     <GestureHandlerRootView>
       <Pressable
         role="button"
         aria-label="Close"
-        onPress={closeSheet}
+        onPress={closeRoute}
         className={`absolute inset-0 ${hasScrim ? 'bg-scrim' : 'bg-transparent'}`}
       />
       <BottomSheet
@@ -46,20 +69,26 @@ export const BottomSheetScreen = ({
         accessibilityRole={null}
         accessibilityLabel={null}
         animationConfigs={ANIMATION_CONFIG}
+        enableDynamicSizing={!isSidePanel}
+        maxDynamicContentSize={((window.height - insets.top) * MAX_HEIGHT_PERCENT) / 100}
+        snapPoints={isSidePanel ? SIDE_PANEL_SNAP_POINTS : undefined}
         enablePanDownToClose
         keyboardBlurBehavior="restore"
         topInset={insets.top}
-        onClose={closeSheet}
+        onClose={closeRoute}
         handleComponent={SheetHandle}
         backgroundComponent={null}
-        style={[styles.sheet, { marginHorizontal: Math.max((window.width - MAX_WIDTH) / 2, 0) }]}
+        style={[styles.sheet, margins]}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
             className="gap-4 px-5"
-            style={{ paddingBottom: insets.bottom + 20 }}
+            style={{
+              marginRight: isSidePanel ? insets.right : 0,
+              paddingBottom: Math.max(insets.bottom + 8, MIN_BOTTOM_PADDING),
+            }}
             onLayout={({ nativeEvent }) =>
-              setBottomSheetHeight(nativeEvent.layout.height + HANDLE_HEIGHT)
+              setSheetHeight(nativeEvent.layout.height + HANDLE_HEIGHT)
             }
           >
             {children}
@@ -81,6 +110,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.dialog,
     borderTopRightRadius: radii.dialog,
     backgroundColor: colors.surface,
-    boxShadow: '0 -4px 24px rgba(0, 0, 0, 0.35)',
+    boxShadow: `0 0 0 1px ${colors.surfaceVariant}, 0 -4px 24px rgba(0, 0, 0, 0.35)`,
   },
 });

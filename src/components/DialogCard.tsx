@@ -5,9 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii } from '@/theme/tokens';
 
+import { useIsShortWindow } from './useIsShortWindow';
 import { useKeyboardHeight } from './useKeyboardHeight';
 
 const MAX_WIDTH = 420;
+/** Wider lines save height. */
+const SHORT_WINDOW_MAX_WIDTH = 580;
 const MARGIN = 20;
 
 interface DialogCardProps extends PropsWithChildren {
@@ -22,8 +25,9 @@ export const DialogCard = ({ onDismiss, footer, children }: DialogCardProps): Re
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const keyboardOverlap = Math.max(useKeyboardHeight() - insets.bottom, 0);
+  const maxWidth = useIsShortWindow() ? SHORT_WINDOW_MAX_WIDTH : MAX_WIDTH;
   const bounds = {
-    width: Math.min(window.width - 2 * MARGIN, MAX_WIDTH),
+    width: Math.min(window.width - 2 * MARGIN, maxWidth),
     maxHeight: window.height - insets.top - insets.bottom - keyboardOverlap - MARGIN,
     marginBottom: keyboardOverlap,
   };

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text, useWindowDimensions, View } from 'react-native';
+import { Text, View } from 'react-native';
 
 import { useDialogStore } from '@/stores/dialog.store';
 import { colors } from '@/theme/tokens';
@@ -9,29 +9,27 @@ import { ButtonRow } from './ButtonRow';
 import { DialogCard } from './DialogCard';
 import { Heading } from './Heading';
 import { Icon } from './Icon';
-
-/** In a shorter window, such as a phone in landscape, the message needs the icon's height. */
-const ICON_MIN_WINDOW_HEIGHT = 480;
+import { useIsShortWindow } from './useIsShortWindow';
 
 /** Shows the dialogs that actions request through `showDialog`. */
 export const DialogHost = (): ReactNode => {
   const dialog = useDialogStore((state) => state.pendingDialogs[0]);
   const closeDialog = useDialogStore((state) => state.closeDialog);
-  const hasRoomForIcon = useWindowDimensions().height >= ICON_MIN_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   if (!dialog) return null;
 
   const buttons = dialog.choices.map(({ id, label, variant }) => (
     <Button key={id} label={label} variant={variant} onPress={() => closeDialog(id)} />
   ));
   const footer =
-    buttons.length > 2 ? (
+    buttons.length > 2 && !isShortWindow ? (
       <View className="gap-2.5">{buttons}</View>
     ) : (
       <ButtonRow>{buttons}</ButtonRow>
     );
   return (
     <DialogCard footer={footer} onDismiss={() => closeDialog(null)}>
-      {hasRoomForIcon && dialog.icon && (
+      {!isShortWindow && dialog.icon && (
         <Icon name={dialog.icon} size={36} color={colors[dialog.severity ?? 'accent']} />
       )}
       <Heading title={dialog.title} />

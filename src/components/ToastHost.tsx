@@ -5,29 +5,25 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useObstructionStore } from '@/stores/obstruction.store';
 import { dismissToast, useToastStore } from '@/stores/toast.store';
-import { useWorkbookStore } from '@/stores/workbook.store';
-import { radii } from '@/theme/tokens';
+import { MIN_TOUCH_TARGET_SIZE, radii } from '@/theme/tokens';
 
 import { useKeyboardHeight } from './useKeyboardHeight';
 
 const DURATION_MS = 4000;
 const ACTION_DURATION_MS = 7000;
-/** Clears the tallest bottom controls: the workbook's tabs, formatting bar and selection bar. */
-const WORKBOOK_CONTROLS_HEIGHT = 176;
-const HOME_CONTROLS_HEIGHT = 80;
+/** Clears the main button at the bottom of a screen. */
+const MIN_BOTTOM_OFFSET = 80;
 
 export const ToastHost = (): ReactNode => {
   const toast = useToastStore((state) => state.toast);
-  const { bottomSheetHeight, cellDetailsHeight } = useObstructionStore();
-  const controlsHeight = useWorkbookStore(({ session }) =>
-    session ? WORKBOOK_CONTROLS_HEIGHT : HOME_CONTROLS_HEIGHT,
-  );
+  const { bottomSheetHeight, bottomBarsHeight, selectionOverlayHeight } = useObstructionStore();
   const keyboardHeight = useKeyboardHeight();
   const insets = useSafeAreaInsets();
   if (!toast) return null;
 
   const paddingBottom = Math.max(
-    insets.bottom + controlsHeight + cellDetailsHeight,
+    insets.bottom + MIN_BOTTOM_OFFSET,
+    bottomBarsHeight + selectionOverlayHeight,
     bottomSheetHeight,
     keyboardHeight,
   );
@@ -36,7 +32,7 @@ export const ToastHost = (): ReactNode => {
       key={toast.id}
       visible
       duration={toast.action ? ACTION_DURATION_MS : DURATION_MS}
-      action={toast.action}
+      action={toast.action && { ...toast.action, contentStyle: styles.action }}
       onDismiss={dismissToast}
       wrapperStyle={[styles.wrapper, { paddingBottom }]}
       style={styles.toast}
@@ -48,5 +44,6 @@ export const ToastHost = (): ReactNode => {
 
 const styles = StyleSheet.create({
   wrapper: { alignSelf: 'center', maxWidth: 560 },
+  action: { minHeight: MIN_TOUCH_TARGET_SIZE },
   toast: { borderRadius: radii.control },
 });

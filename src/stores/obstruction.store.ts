@@ -5,19 +5,24 @@ interface ObstructionStore {
   bottomSheetHeight: number;
   /** The width in px of a sheet that is open beside the grid, from the safe area's edge, or 0. */
   sidePanelWidth: number;
-  /** The height in px of the list choices and notes that float above the selection bar, or 0. */
-  cellDetailsHeight: number;
+  /** The height in px of the selection bar and the cards that float with it, or 0. */
+  selectionOverlayHeight: number;
+  /** The height in px of the formatting bar and the tabs, from the bottom of the window, or 0. */
+  bottomBarsHeight: number;
+  setBottomBarsHeight: (bottomBarsHeight: number) => void;
   setBottomSheetHeight: (bottomSheetHeight: number) => void;
   setSidePanelWidth: (sidePanelWidth: number) => void;
-  setCellDetailsHeight: (cellDetailsHeight: number) => void;
+  setSelectionOverlayHeight: (selectionOverlayHeight: number) => void;
 }
 
 /** The selection and toasts stay clear of what this store describes. */
 export const useObstructionStore = create<ObstructionStore>()((set) => ({
   bottomSheetHeight: 0,
   sidePanelWidth: 0,
-  cellDetailsHeight: 0,
+  selectionOverlayHeight: 0,
+  bottomBarsHeight: 0,
+  setBottomBarsHeight: (bottomBarsHeight) => set({ bottomBarsHeight }),
   setBottomSheetHeight: (bottomSheetHeight) => set({ bottomSheetHeight }),
   setSidePanelWidth: (sidePanelWidth) => set({ sidePanelWidth }),
-  setCellDetailsHeight: (cellDetailsHeight) => set({ cellDetailsHeight }),
+  setSelectionOverlayHeight: (selectionOverlayHeight) => set({ selectionOverlayHeight }),
 }));

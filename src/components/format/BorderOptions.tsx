@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { Pressable, Text, View } from 'react-native';
 
 import type { IconName } from '@/theme/iconName';
+import { getOptionStyle } from '@/theme/optionStyle';
 import { colors } from '@/theme/tokens';
 import type { BorderPosition, BorderThickness } from '@/workbook/commands/applyBorders';
 
 import { Tile } from '../Tile';
-import { useIsLandscape } from '../useIsLandscape';
 
+const POSITIONS_PER_ROW = 4;
 const POSITION_OPTIONS: { position: BorderPosition; label: string; icon: IconName }[] = [
   { position: 'top', label: 'Top', icon: 'border-top' },
   { position: 'bottom', label: 'Bottom', icon: 'border-bottom' },
@@ -33,26 +34,23 @@ interface OptionGroupProps<Value> {
 export const BorderPositionOptions = ({
   value,
   onChange,
-}: OptionGroupProps<BorderPosition>): ReactNode => {
-  const isLandscape = useIsLandscape();
-  return (
-    <View role="radiogroup" aria-label="Position" className="gap-2">
-      {chunk(POSITION_OPTIONS, isLandscape ? 8 : 4).map((options, rowIndex) => (
-        <View key={rowIndex} className={`flex-row ${isLandscape ? 'gap-1' : 'gap-2'}`}>
-          {options.map(({ position, label, icon }) => (
-            <Tile
-              key={position}
-              icon={icon}
-              label={label}
-              isSelected={position === value}
-              onPress={() => onChange(position)}
-            />
-          ))}
-        </View>
-      ))}
-    </View>
-  );
-};
+}: OptionGroupProps<BorderPosition>): ReactNode => (
+  <View role="radiogroup" aria-label="Position" className="gap-2">
+    {chunk(POSITION_OPTIONS, POSITIONS_PER_ROW).map((options, rowIndex) => (
+      <View key={rowIndex} className="flex-row gap-2">
+        {options.map(({ position, label, icon }) => (
+          <Tile
+            key={position}
+            icon={icon}
+            label={label}
+            isSelected={position === value}
+            onPress={() => onChange(position)}
+          />
+        ))}
+      </View>
+    ))}
+  </View>
+);
 
 export const BorderThicknessOptions = ({
   value,
@@ -69,13 +67,10 @@ export const BorderThicknessOptions = ({
           aria-label={label}
           aria-checked={isSelected}
           onPress={() => onChange(thickness)}
-          className={`min-h-11 flex-1 flex-row items-center justify-center gap-2 rounded-control border active:opacity-70 ${
-            isSelected
-              ? 'border-accentOutline bg-accentContainer'
-              : 'border-surfaceVariant bg-surfaceVariant'
-          }`}
+          className="min-h-11 flex-1 flex-row items-center justify-center gap-2 rounded-control border active:opacity-70"
+          style={getOptionStyle(isSelected)}
         >
-          <View className="w-9" style={{ height: lineWidth, backgroundColor: color }} />
+          <View className="w-1/5 max-w-9" style={{ height: lineWidth, backgroundColor: color }} />
           <Text className="font-semibold text-body" style={{ color }}>
             {label}
           </Text>

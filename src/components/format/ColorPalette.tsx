@@ -2,13 +2,15 @@ import chunk from 'lodash/chunk';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { colors } from '@/theme/tokens';
+import { colors, MIN_TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import type { HexColor } from '@/workbook/style';
 
 import { Icon } from '../Icon';
-import { useIsLandscape } from '../useIsLandscape';
+import { useIsShortWindow } from '../useIsShortWindow';
 import { isLightColor } from './hexColor';
 
+const SWATCHES_PER_ROW = 5;
+const ROW_HEIGHT = 52;
 const SWATCH_NAMES: Record<HexColor, string> = {
   '#000000': 'Black',
   '#595959': 'Dark grey',
@@ -48,7 +50,7 @@ const Swatch = ({ color, selectedColor, onSelect }: SwatchProps): ReactNode => (
     aria-label={SWATCH_NAMES[color]}
     aria-checked={color === selectedColor}
     onPress={() => onSelect(color)}
-    className="h-[52px] flex-1 p-1 active:opacity-70"
+    className="flex-1 p-1 active:opacity-70"
   >
     <View
       className="flex-1 items-center justify-center rounded-control border border-white/20"
@@ -62,11 +64,12 @@ const Swatch = ({ color, selectedColor, onSelect }: SwatchProps): ReactNode => (
 );
 
 export const ColorPalette = (props: ColorPaletteProps): ReactNode => {
-  const rows = chunk(Object.keys(SWATCH_NAMES), useIsLandscape() ? 10 : 5);
+  const rows = chunk(Object.keys(SWATCH_NAMES), SWATCHES_PER_ROW);
+  const rowHeight = useIsShortWindow() ? MIN_TOUCH_TARGET_SIZE : ROW_HEIGHT;
   return (
     <View role="radiogroup" aria-label="Colours" className="-m-1">
       {rows.map((rowColors) => (
-        <View key={rowColors[0]} className="flex-row">
+        <View key={rowColors[0]} className="flex-row" style={{ height: rowHeight }}>
           {rowColors.map((color) => (
             <Swatch key={color} color={color} {...props} />
           ))}

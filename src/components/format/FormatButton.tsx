@@ -3,12 +3,19 @@ import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import type { IconName } from '@/theme/iconName';
-import { colors, MIN_TOUCH_TARGET_SIZE, radii } from '@/theme/tokens';
+import { colors, maxFontScales, MIN_TOUCH_TARGET_SIZE, radii } from '@/theme/tokens';
 
 import { Icon } from '../Icon';
 
-/** In a narrower window, all eight buttons fit only with smaller labels that may overhang. */
+/** In a narrower window, all eight buttons fit only if the longest label overhangs its button. */
 const MIN_REGULAR_WINDOW_WIDTH = 384;
+
+const useLabelSpacingClassName = (): string => {
+  const { width, fontScale } = useWindowDimensions();
+  // With enlarged text the bar scrolls, so it has no width to save.
+  if (fontScale > 1) return 'mx-1.5';
+  return width < MIN_REGULAR_WINDOW_WIDTH ? '-mx-0.5 tracking-[-0.4px]' : 'mx-0.5';
+};
 
 interface FormatButtonProps {
   icon: IconName;
@@ -26,7 +33,7 @@ export const FormatButton = ({
   disabled,
   isActive,
 }: FormatButtonProps): ReactNode => {
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const spacingClassName = useLabelSpacingClassName();
   const enabledColor = isActive ? colors.accent : colors.text;
   const color = disabled ? colors.textDisabled : enabledColor;
   return (
@@ -45,8 +52,8 @@ export const FormatButton = ({
           <Icon name={icon} size={22} color={color} />
         </View>
         <Text
-          maxFontSizeMultiplier={1.5}
-          className={`text-center font-medium leading-[13px] ${isNarrow ? '-mx-1 text-[10px]' : 'mx-0.5 text-icon'}`}
+          maxFontSizeMultiplier={maxFontScales.title}
+          className={`text-center font-medium text-icon leading-[13px] ${spacingClassName}`}
           style={{ color }}
         >
           {label.replace(' ', '\n')}

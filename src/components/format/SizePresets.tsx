@@ -24,16 +24,18 @@ export const SizePresets = ({ width, height, onSelect }: SizePresetsProps): Reac
   <View
     role="radiogroup"
     aria-label="Fit a photo"
-    className="shrink grow flex-row flex-wrap items-center gap-x-2"
+    className="flex-row flex-wrap items-center gap-2"
   >
     <Text className="grow font-regular text-caption text-textSecondary">Fit a photo</Text>
-    {PRESETS.map(({ label, size }) => (
-      <Chip
-        key={label}
-        label={label}
-        isSelected={size.width === width && size.height === height}
-        onPress={() => onSelect(size)}
-      />
-    ))}
+    <View className="max-w-full flex-row flex-wrap gap-2">
+      {PRESETS.map(({ label, size }) => (
+        <Chip
+          key={label}
+          label={label}
+          isSelected={size.width === width && size.height === height}
+          onPress={() => onSelect(size)}
+        />
+      ))}
+    </View>
   </View>
 );

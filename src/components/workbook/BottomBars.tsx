@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { selectIsTyping, useEditorStore } from '@/stores/editor.store';
+import { useObstructionStore } from '@/stores/obstruction.store';
 import type { Sheet } from '@/workbook/workbook';
 
 import { FormatBar } from '../format/FormatBar';
@@ -26,14 +27,17 @@ export const BottomBars = ({ sheet }: BottomBarsProps): ReactNode => {
   const isLandscape = useIsLandscape();
   const isTyping = useEditorStore(selectIsTyping);
   const isOnKeyboard = isTyping && keyboardHeight > insets.bottom;
-  const landscapeBarClassName = isTyping ? 'flex-[2]' : 'w-[420px] max-w-[70%]';
+  const landscapeBarClassName = isTyping ? 'flex-[2] border-l' : 'w-[420px] max-w-[70%] border-l';
+  const setHeight = useObstructionStore((state) => state.setBottomBarsHeight);
+  useEffect(() => () => setHeight(0), [setHeight]);
 
   return (
     <View
       className={isLandscape ? 'flex-row-reverse items-center' : 'flex-col'}
       style={{ paddingBottom: isOnKeyboard ? keyboardHeight : insets.bottom }}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
-      <View className={isLandscape ? landscapeBarClassName : 'border-b border-surfaceVariant'}>
+      <View className={`border-surfaceVariant ${isLandscape ? landscapeBarClassName : 'border-b'}`}>
         {isTyping && sheet ? <TypingBar sheet={sheet} /> : <FormatBar sheet={sheet} />}
       </View>
       <View className={`${isLandscape ? 'flex-1' : 'w-full'} ${isOnKeyboard ? 'hidden' : 'flex'}`}>

@@ -36,28 +36,18 @@ const SelectionControls = ({ sheet }: SheetProps): ReactNode => {
   return hasSelection ? <SelectionBar sheet={sheet} /> : <SheetNotice sheet={sheet} />;
 };
 
-interface SelectionOverlayProps extends SheetProps {
-  /** Receives the height in px of the part of the grid that the overlay covers. */
-  onHeightChange: (height: number) => void;
-}
-
 /** Floats over the bottom of the grid, so that what a selection shows never resizes the grid. */
-export const SelectionOverlay = ({ sheet, onHeightChange }: SelectionOverlayProps): ReactNode => {
+export const SelectionOverlay = ({ sheet }: SheetProps): ReactNode => {
   const isLandscape = useIsLandscape();
-  const setCellDetailsHeight = useObstructionStore((state) => state.setCellDetailsHeight);
-  useEffect(() => () => setCellDetailsHeight(0), [setCellDetailsHeight]);
+  const setHeight = useObstructionStore((state) => state.setSelectionOverlayHeight);
+  useEffect(() => () => setHeight(0), [setHeight]);
 
   return (
     <View
       style={[styles.overlay, isLandscape ? styles.row : styles.column]}
-      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
-      <View
-        style={[styles.stack, isLandscape && styles.rowDetails]}
-        onLayout={({ nativeEvent }) =>
-          setCellDetailsHeight(isLandscape ? 0 : nativeEvent.layout.height)
-        }
-      >
+      <View style={[styles.stack, isLandscape && styles.rowDetails]}>
         <CellDetails sheet={sheet} />
       </View>
       <View style={[styles.stack, isLandscape && styles.rowControls]}>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { View } from 'react-native';
 
 import { beginCellInput, commitCellInput } from '@/actions/editing/cellInput';
@@ -21,7 +21,8 @@ export const WorksheetView = ({ sheet }: WorksheetViewProps): ReactNode => {
   const services = useServices();
   const isTyping = useEditorStore(selectIsTyping);
   const isBottomSheetOpen = useObstructionStore((state) => state.bottomSheetHeight > 0);
-  const [overlayHeight, setOverlayHeight] = useState(0);
+  const sidePanelWidth = useObstructionStore((state) => state.sidePanelWidth);
+  const overlayHeight = useObstructionStore((state) => state.selectionOverlayHeight);
 
   const startTyping = useCallback(() => void beginCellInput(services), [services]);
   const openPhotoActions = useCallback(
@@ -32,14 +33,14 @@ export const WorksheetView = ({ sheet }: WorksheetViewProps): ReactNode => {
     [services],
   );
   return (
-    <View className="flex-1 overflow-hidden bg-sheet">
+    <View className="flex-1 overflow-hidden bg-sheet" style={{ marginRight: sidePanelWidth }}>
       <Grid
-        bottomInset={isTyping ? 0 : overlayHeight}
+        bottomInset={overlayHeight}
         onPicturePress={openPhotoActions}
         onSelectedCellPress={startTyping}
       />
-      {!isTyping && !isBottomSheetOpen && (
-        <SelectionOverlay sheet={sheet} onHeightChange={setOverlayHeight} />
+      {!isTyping && !isBottomSheetOpen && sidePanelWidth === 0 && (
+        <SelectionOverlay sheet={sheet} />
       )}
     </View>
   );

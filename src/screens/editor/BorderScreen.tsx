@@ -7,18 +7,17 @@ import { Button } from '@/components/Button';
 import { BorderPositionOptions, BorderThicknessOptions } from '@/components/format/BorderOptions';
 import { Heading } from '@/components/Heading';
 import { useServices } from '@/components/ServicesContext';
-import { useIsLandscape } from '@/components/useIsLandscape';
+import { useCloseRoute } from '@/components/useCloseRoute';
+import { useIsShortWindow } from '@/components/useIsShortWindow';
 import { formatSelectionReference } from '@/components/workbook/describeSelection';
 import { useSelectionStore } from '@/stores/selection.store';
 import { selectActiveSheet, useSession } from '@/stores/workbook.store';
 import type { BorderPosition, BorderThickness } from '@/workbook/commands/applyBorders';
 
-import { useCloseRoute } from './useCloseRoute';
-
 export const BorderScreen = (): ReactNode => {
   const services = useServices();
   const closeRoute = useCloseRoute();
-  const isLandscape = useIsLandscape();
+  const isShortWindow = useIsShortWindow();
   const sheet = useSession(selectActiveSheet);
   const reference = useSelectionStore(({ ranges }) => formatSelectionReference(sheet, ranges));
   const [position, setPosition] = useState<BorderPosition>('outer');
@@ -31,13 +30,13 @@ export const BorderScreen = (): ReactNode => {
     <BottomSheetScreen hasScrim={false}>
       <Heading title="Border" subtitle={reference} />
       <BorderPositionOptions value={position} onChange={setPosition} />
-      <View className={`gap-4 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
+      <View className={isShortWindow ? 'flex-row gap-2' : 'flex-col gap-4'}>
         <BorderThicknessOptions value={thickness} onChange={setThickness} />
-        <View className="min-w-36">
+        <View className="min-w-24">
           <Button
             variant="primary"
             label="Apply"
-            isCompact={isLandscape}
+            isCompact={isShortWindow}
             onPress={() => void applyBorders()}
           />
         </View>

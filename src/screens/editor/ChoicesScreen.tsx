@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { chooseCellValue } from '@/actions/editing/chooseCellValue';
 import { useServices } from '@/components/ServicesContext';
+import { useCloseRoute } from '@/components/useCloseRoute';
 import { ListPicker } from '@/components/workbook/ListPicker';
 import { useListChoices } from '@/components/workbook/useListChoices';
 import { useSelectedCell } from '@/components/workbook/useSelectedCell';
@@ -13,7 +14,6 @@ import { getCell } from '@/workbook/sheetCells';
 import type { Sheet } from '@/workbook/workbook';
 
 import { NotFoundScreen } from '../NotFoundScreen';
-import { useCloseRoute } from './useCloseRoute';
 
 interface ChoiceListProps {
   sheet: Sheet;

@@ -11,14 +11,13 @@ import { parseHexColor } from '@/components/format/hexColor';
 import { Heading } from '@/components/Heading';
 import { useServices } from '@/components/ServicesContext';
 import { TextField } from '@/components/TextField';
+import { useCloseRoute } from '@/components/useCloseRoute';
 import { formatSelectionReference } from '@/components/workbook/describeSelection';
 import { useSelectionStore } from '@/stores/selection.store';
 import { selectActiveSheet, useSession } from '@/stores/workbook.store';
 import { getFirstCell } from '@/workbook/range';
 import { getCellStyle } from '@/workbook/sheetCells';
 import type { HexColor } from '@/workbook/style';
-
-import { useCloseRoute } from './useCloseRoute';
 
 const HEX_ERROR_MESSAGE = 'Enter six characters (0–9, A–F), such as FFF2CC.';
 
@@ -54,7 +53,7 @@ export const ColorScreen = (): ReactNode => {
       />
       <ColorPalette selectedColor={currentColor} onSelect={(color) => void applyColor(color)} />
       <View className="gap-1.5">
-        <View className="flex-row flex-wrap gap-2">
+        <View className="flex-row flex-wrap justify-end gap-2">
           <View className="grow basis-36">
             <TextField
               isInBottomSheet

@@ -10,10 +10,9 @@ import { FieldError } from '@/components/FieldError';
 import { Heading } from '@/components/Heading';
 import { useServices } from '@/components/ServicesContext';
 import { TextField } from '@/components/TextField';
+import { useCloseRoute } from '@/components/useCloseRoute';
 import { selectActiveSheet, useSession } from '@/stores/workbook.store';
 import { findSheetNameError } from '@/workbook/commands/sheetNames';
-
-import { useCloseRoute } from './useCloseRoute';
 
 interface SheetNameFormProps {
   initialName: string;

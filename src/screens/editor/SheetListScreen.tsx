@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 
 import { switchSheet } from '@/actions/sheets/switchSheet';
 import { useServices } from '@/components/ServicesContext';
+import { useCloseRoute } from '@/components/useCloseRoute';
 import { ListPicker } from '@/components/workbook/ListPicker';
 import { useSession } from '@/stores/workbook.store';
 import { getVisibleSheets } from '@/workbook/workbook';
-
-import { useCloseRoute } from './useCloseRoute';
 
 export const SheetListScreen = (): ReactNode => {
   const services = useServices();

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { confirmProtectedChange } from '@/actions/commands/confirmProtectedChange';
@@ -8,6 +8,8 @@ import { copyActiveSheet, moveActiveSheet } from '@/actions/sheets/sheetCommands
 import { BottomSheetScreen } from '@/components/BottomSheetScreen';
 import { Heading } from '@/components/Heading';
 import { useServices } from '@/components/ServicesContext';
+import { useCloseRoute } from '@/components/useCloseRoute';
+import { useIsShortWindow } from '@/components/useIsShortWindow';
 import { MenuItem } from '@/components/workbook/MenuItem';
 import { type SheetLoad, useSheetLoad } from '@/components/workbook/useSheetLoad';
 import { formatCount } from '@/helpers/formatCount';
@@ -15,8 +17,6 @@ import { selectActiveSheet, useSession } from '@/stores/workbook.store';
 import { canDeleteSheet, canMoveSheet } from '@/workbook/commands/sheets';
 import { countPhotos } from '@/workbook/fileSize';
 import { getVisibleSheets, type Sheet, type Workbook } from '@/workbook/workbook';
-
-import { useCloseRoute } from './useCloseRoute';
 
 const COPY_DISABLED_REASONS: Record<SheetLoad['status'], string | null> = {
   loading: 'The sheet is still loading',
@@ -36,6 +36,18 @@ const openRenameDialog = async (): Promise<void> => {
     router.navigate('/workbook/rename-sheet');
 };
 
+/** One column, or two in a window that is too short for one. */
+const MenuColumns = ({ children }: PropsWithChildren): ReactNode => {
+  const itemClassName = useIsShortWindow() ? 'w-1/2 justify-center' : 'w-full';
+  return (
+    <View role="menu" className="-mx-5 -my-1 flex-row flex-wrap">
+      {Children.map(children, (item) => (
+        <View className={itemClassName}>{item}</View>
+      ))}
+    </View>
+  );
+};
+
 /** The menu of the active sheet. */
 export const SheetMenuScreen = (): ReactNode => {
   const services = useServices();
@@ -50,7 +62,7 @@ export const SheetMenuScreen = (): ReactNode => {
   return (
     <BottomSheetScreen>
       <Heading title={sheet.name} subtitle={describeSheet(workbook, sheet)} />
-      <View role="menu" className="-mx-5 -my-1">
+      <MenuColumns>
         <MenuItem
           icon="content-copy"
           label="Copy sheet"
@@ -89,7 +101,7 @@ export const SheetMenuScreen = (): ReactNode => {
           }
           onPress={createHandler(() => deleteActiveSheet(services))}
         />
-      </View>
+      </MenuColumns>
     </BottomSheetScreen>
   );
 };

@@ -9,7 +9,7 @@ import { type LengthInput, LengthStepper, parseLength } from '@/components/forma
 import { SizePresets } from '@/components/format/SizePresets';
 import { Heading } from '@/components/Heading';
 import { useServices } from '@/components/ServicesContext';
-import { useIsLandscape } from '@/components/useIsLandscape';
+import { useCloseRoute } from '@/components/useCloseRoute';
 import { formatSelectionReference } from '@/components/workbook/describeSelection';
 import { useSelectionStore } from '@/stores/selection.store';
 import { selectActiveSheet, useSession } from '@/stores/workbook.store';
@@ -18,8 +18,6 @@ import type { Size } from '@/workbook/drawing';
 import type { Range } from '@/workbook/range';
 import { formatColumnName } from '@/workbook/reference';
 import type { Sheet } from '@/workbook/workbook';
-
-import { useCloseRoute } from './useCloseRoute';
 
 const FIELDS = [
   { dimension: 'width', label: 'Column width' },
@@ -40,7 +38,6 @@ const describeRowsAndColumns = (sheet: Sheet, ranges: readonly Range[]): string 
 export const SizeScreen = (): ReactNode => {
   const services = useServices();
   const closeRoute = useCloseRoute();
-  const isLandscape = useIsLandscape();
   const sheet = useSession(selectActiveSheet);
   const ranges = useSelectionStore((state) => state.ranges);
   // Only an edited dimension is applied, so that changing a width keeps automatic row heights.
@@ -76,19 +73,12 @@ export const SizeScreen = (): ReactNode => {
             onChangeText={(text) => setEditedTexts({ ...editedTexts, [dimension]: text })}
           />
         ))}
-        <View className={`gap-4 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
-          <SizePresets
-            width={parseLength(getInput('width'))}
-            height={parseLength(getInput('height'))}
-            onSelect={(size) => setEditedTexts(mapValues(size, String))}
-          />
-          <Button
-            variant="primary"
-            label="Apply"
-            isCompact={isLandscape}
-            onPress={() => void applySize()}
-          />
-        </View>
+        <SizePresets
+          width={parseLength(getInput('width'))}
+          height={parseLength(getInput('height'))}
+          onSelect={(size) => setEditedTexts(mapValues(size, String))}
+        />
+        <Button variant="primary" label="Apply" onPress={() => void applySize()} />
       </View>
     </BottomSheetScreen>
   );

@@ -1,21 +1,24 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { removePicture, rotatePicture } from '@/actions/photos/editPicture';
 import { startReplacement } from '@/actions/photos/startPhotoQueue';
+import { FULL_SIZE_MAX_SIDE } from '@/actions/photos/thumbnails';
 import { BottomSheetScreen } from '@/components/BottomSheetScreen';
-import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
 import { MediaThumbnail } from '@/components/photos/MediaThumbnail';
 import { PictureHeading } from '@/components/photos/PictureHeading';
 import { STEP_ROUTES } from '@/components/photos/stepRoutes';
 import { useRoutePicture } from '@/components/photos/useRoutePicture';
 import { useServices } from '@/components/ServicesContext';
 import { Tile } from '@/components/Tile';
+import { useIsShortWindow } from '@/components/useIsShortWindow';
 
 export const PhotoActionsScreen = (): ReactNode => {
   const services = useServices();
   const picture = useRoutePicture();
+  const isSidePanel = useIsShortWindow();
   if (!picture) return null;
 
   const params = { pictureId: picture.id };
@@ -28,21 +31,26 @@ export const PhotoActionsScreen = (): ReactNode => {
   return (
     <BottomSheetScreen hasScrim={false}>
       <View className="flex-row items-center gap-3">
-        <View className="h-[54px] w-[72px] overflow-hidden rounded-lg bg-sheet">
-          <MediaThumbnail media={picture.media} />
-        </View>
+        {!isSidePanel && (
+          <View className="h-[54px] w-[72px] overflow-hidden rounded-lg bg-sheet">
+            <MediaThumbnail media={picture.media} />
+          </View>
+        )}
         <View className="flex-1">
           <PictureHeading picture={picture} />
         </View>
-        <Pressable
-          role="button"
-          aria-label="View full screen"
+        <IconButton
+          icon="arrow-expand"
+          label="View full screen"
+          variant="secondary"
           onPress={() => router.replace({ pathname: '/workbook/viewer', params })}
-          className="size-11 items-center justify-center rounded-control bg-surfaceVariant active:opacity-70"
-        >
-          <Icon name="arrow-expand" size={22} />
-        </Pressable>
+        />
       </View>
+      {isSidePanel && (
+        <View className="h-36 overflow-hidden rounded-control bg-sheet">
+          <MediaThumbnail media={picture.media} maxSide={FULL_SIZE_MAX_SIDE} />
+        </View>
+      )}
       <View className="flex-row gap-2">
         <Tile
           icon="camera-retake-outline"
