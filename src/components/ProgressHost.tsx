@@ -1,5 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { useDialogStore } from '@/stores/dialog.store';
 import { type ProgressTask, useProgressStore } from '@/stores/progress.store';
@@ -8,27 +7,18 @@ import { Button } from './Button';
 import { DialogCard } from './DialogCard';
 import { Heading } from './Heading';
 import { ProgressBar } from './ProgressBar';
+import { TouchBlocker } from './TouchBlocker';
 import { useBackButton } from './useBackButton';
+import { useIsDelayOver } from './useIsDelayOver';
 
 /** A task that finishes sooner shows no dialog. */
 const DIALOG_DELAY_MS = 300;
 
 const ProgressOverlay = ({ title, detail, fraction, onCancel }: ProgressTask): ReactNode => {
-  const [isDelayOver, setIsDelayOver] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsDelayOver(true), DIALOG_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isDelayOver = useIsDelayOver(DIALOG_DELAY_MS);
   useBackButton(true, () => onCancel?.());
 
-  if (!isDelayOver)
-    return (
-      <View
-        collapsable={false}
-        onStartShouldSetResponder={() => true}
-        className="absolute inset-0"
-      />
-    );
+  if (!isDelayOver) return <TouchBlocker />;
   return (
     <DialogCard>
       <Heading title={title} subtitle={detail} />

@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 
 import { DialogHost } from '@/components/DialogHost';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { ProgressHost } from '@/components/ProgressHost';
 import { ToastHost } from '@/components/ToastHost';
 import { fontAssets } from '@/theme/fontAssets';
@@ -40,6 +41,7 @@ export const RootLayout = (): ReactNode => {
         <ProgressHost />
         <DialogHost />
       </PaperProvider>
+      <DoubleTapGuard />
     </GestureHandlerRootView>
   );
 };

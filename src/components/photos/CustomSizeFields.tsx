@@ -7,7 +7,7 @@ import { FieldError } from '../FieldError';
 import { TextField } from '../TextField';
 import { parseCustomLength, parsePhotoSize, type PhotoSizeInput } from './photoSizeInput';
 
-const ERROR_MESSAGE = `Use whole numbers from ${MIN_CUSTOM_LENGTH} to ${MAX_CUSTOM_LENGTH}.`;
+const ERROR_MESSAGE = `Enter whole numbers from ${MIN_CUSTOM_LENGTH} to ${MAX_CUSTOM_LENGTH}.`;
 
 const FIELDS = [
   { key: 'widthText', label: 'Width' },

@@ -15,7 +15,6 @@ import { STEP_ROUTES } from './stepRoutes';
 export const useQueueStep = (
   step: PhotoQueueStep,
   onLeaveRequest: () => void,
-  dismissDelayMs = 0,
 ): PhotoQueue | null => {
   const queue = usePhotoQueueStore((state) => state.queue);
   const [shownQueue, setShownQueue] = useState(queue);
@@ -24,13 +23,9 @@ export const useQueueStep = (
 
   usePreventRemove(queueStep === step, onLeaveRequest);
   useEffect(() => {
-    if (queueStep && queueStep !== step) router.replace(STEP_ROUTES[queueStep]);
+    if (!queueStep) router.dismissTo('/workbook');
+    else if (queueStep !== step) router.replace(STEP_ROUTES[queueStep]);
   }, [queueStep, step]);
-  useEffect(() => {
-    if (queueStep) return undefined;
-    const timer = setTimeout(() => router.dismissTo('/workbook'), dismissDelayMs);
-    return () => clearTimeout(timer);
-  }, [queueStep, dismissDelayMs]);
 
   return shownQueue;
 };

@@ -6,12 +6,9 @@ import { useQueueStep } from '@/components/photos/useQueueStep';
 import { InsertPreview } from '@/components/preview/InsertPreview';
 import { useServices } from '@/components/ServicesContext';
 
-/** The second tap of a double tap on Confirm must not reach the formatting bar under it. */
-const DISMISS_DELAY_MS = 300;
-
 export const PreviewScreen = (): ReactNode => {
   const services = useServices();
-  const queue = useQueueStep('preview', () => void leavePreview(services), DISMISS_DELAY_MS);
+  const queue = useQueueStep('preview', () => void leavePreview(services));
   return (
     <SafeAreaView edges={['top', 'left']} style={{ flex: 1 }}>
       {queue && <InsertPreview queue={queue} />}
