@@ -19,6 +19,11 @@ describe('toolbar', () => {
     expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
   });
 
+  it('shows "No changes" for a file that was just opened', async () => {
+    await renderWorkbook();
+    expect(screen.getByText('No changes')).toBeOnTheScreen();
+  });
+
   it('shows "Unsaved" after an edit', async () => {
     await renderWorkbook();
     await selectCells('A4');

@@ -9,6 +9,7 @@ import { removeXlsxExtension } from '@/helpers/removeXlsxExtension';
 import { useEditorStore } from '@/stores/editor.store';
 import { useSelectionStore } from '@/stores/selection.store';
 import { selectIsDirty, useSession } from '@/stores/workbook.store';
+import { maxFontScales } from '@/theme/tokens';
 
 import { IconButton } from '../IconButton';
 import { useInsertPhotos } from '../photos/useInsertPhotos';
@@ -16,17 +17,16 @@ import { useServices } from '../ServicesContext';
 import { useIsLandscape } from '../useIsLandscape';
 import { OverflowMenu } from './OverflowMenu';
 
-const MAX_TITLE_FONT_SCALE = 1.4;
-
 const WorkbookTitle = (): ReactNode => {
   const fileName = useSession(({ saveTarget }) => saveTarget.displayName);
   const isDirty = useSession(selectIsDirty);
+  const cleanStatus = useSession(({ hasBeenSaved }) => (hasBeenSaved ? 'Saved' : 'No changes'));
   return (
     <View className="flex-1">
       <Text
         role="heading"
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScales.compact}
         className="font-semibold text-body leading-5 text-text"
       >
         {removeXlsxExtension(fileName)}
@@ -34,10 +34,10 @@ const WorkbookTitle = (): ReactNode => {
       <View className="flex-row items-center gap-1">
         {isDirty && <View className="size-2 rounded-full bg-warning" />}
         <Text
-          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScales.compact}
           className={`font-regular text-icon ${isDirty ? 'text-warning' : 'text-textSecondary'}`}
         >
-          {isDirty ? 'Unsaved' : 'Saved'}
+          {isDirty ? 'Unsaved' : cleanStatus}
         </Text>
       </View>
     </View>
