@@ -22,15 +22,18 @@ export const InsertPanel = ({ photoCount, onConfirm, children }: InsertPanelProp
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const isLandscape = useIsLandscape();
+  // Enlarged text scrolls instead of taking the photo's height.
+  const portraitMaxHeight = keyboardHeight > 0 ? '85%' : '52%';
   return (
     <View
       className={`gap-3 bg-surface pl-5 pt-4 ${
-        isLandscape ? 'rounded-l-dialog' : 'max-h-[85%] max-w-[600px] self-center rounded-t-dialog'
+        isLandscape ? 'rounded-l-dialog' : 'max-w-[600px] self-center rounded-t-dialog'
       }`}
       style={{
         width: isLandscape ? SIDE_PANEL_WIDTH + insets.right : '100%',
+        maxHeight: isLandscape ? '100%' : portraitMaxHeight,
         paddingRight: PADDING + insets.right,
-        paddingBottom: Math.max(insets.bottom + 4, keyboardHeight + 8, PADDING),
+        paddingBottom: Math.max(insets.bottom + 8, keyboardHeight + 8, PADDING),
       }}
     >
       <ScrollView

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { Text, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { swapQueuedPhotos } from '@/actions/photos/editPhotoQueue';
 import { getTargetRange, getTargetReference } from '@/actions/photos/queueTargets';
@@ -40,6 +41,7 @@ export const PhotoBrowser = ({
   const isSwapping = isSwapRequested && queue.photos.length > 1;
   const isKeyboardClosed = useKeyboardHeight() === 0;
   const isLandscape = useIsLandscape();
+  const insets = useSafeAreaInsets();
   const targetIndexes = queue.photos.map(({ targetIndex }) => targetIndex);
 
   const handleTargetPress = (targetIndex: number): void => {
@@ -49,7 +51,10 @@ export const PhotoBrowser = ({
   };
 
   return (
-    <View className="flex-1 overflow-hidden">
+    <View
+      className="flex-1 overflow-hidden"
+      style={{ paddingBottom: isLandscape ? insets.bottom : 0 }}
+    >
       <PreviewHeader
         queue={queue}
         photo={photo}

@@ -4,6 +4,7 @@ import { Text, View } from 'react-native';
 import { leavePreview, removeQueuedPhoto } from '@/actions/photos/editPhotoQueue';
 import { getTargetRange, getTargetReference } from '@/actions/photos/queueTargets';
 import type { PhotoQueue, QueuedPhoto } from '@/stores/photoQueueEvents';
+import { maxFontScales } from '@/theme/tokens';
 
 import { IconButton } from '../IconButton';
 import { useTargetLabel } from '../photos/useTargetLabel';
@@ -28,13 +29,24 @@ export const PreviewHeader = ({
     <View className="min-h-14 flex-row items-center gap-1 px-1.5">
       <IconButton icon="arrow-left" label="Back" onPress={() => void leavePreview(services)} />
       <View className="flex-1">
-        <Text role="heading" numberOfLines={2} className="font-medium text-label text-text">
-          <Text className="font-semibold text-label text-accent">
+        <Text
+          maxFontSizeMultiplier={maxFontScales.compact}
+          role="heading"
+          numberOfLines={2}
+          className="font-medium text-label text-text"
+        >
+          <Text
+            maxFontSizeMultiplier={maxFontScales.compact}
+            className="font-semibold text-label text-accent"
+          >
             {getTargetReference(queue, photo.targetIndex)}
           </Text>
           {label && ` · ${label}`}
         </Text>
-        <Text className="font-regular text-caption text-textSecondary">
+        <Text
+          maxFontSizeMultiplier={maxFontScales.compact}
+          className="font-regular text-caption text-textSecondary"
+        >
           Photo {queue.photos.indexOf(photo) + 1} of {queue.photos.length}
         </Text>
       </View>

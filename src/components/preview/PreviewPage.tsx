@@ -3,6 +3,7 @@ import { Text, useWindowDimensions, View } from 'react-native';
 
 import { FULL_SIZE_MAX_SIDE } from '@/actions/photos/thumbnails';
 import type { QueuedPhoto } from '@/stores/photoQueueEvents';
+import { maxFontScales } from '@/theme/tokens';
 import type { PhotoSize, Size } from '@/workbook/drawing';
 
 import { formatPixelSize } from '../photos/formatPixelSize';
@@ -29,7 +30,7 @@ export const PreviewPage = ({
   photoSize,
   pageSize,
 }: PreviewPageProps): ReactNode => {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.compact);
   if (!photo.rendition) return <UnprocessedPhoto photoId={photo.id} />;
 
   const bounds = getQueuedPhotoBounds(photo, cellSize, photoSize);
@@ -63,6 +64,7 @@ export const PreviewPage = ({
         />
       </View>
       <Text
+        maxFontSizeMultiplier={maxFontScales.compact}
         className={`text-center font-regular text-caption ${isOverflowing ? 'text-warning' : 'text-textSecondary'}`}
       >
         {isOverflowing ? 'Larger than the cell' : 'As it will sit in the cell'} ·{' '}

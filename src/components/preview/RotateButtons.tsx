@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { rotateQueuedPhoto } from '@/actions/photos/editPhotoQueue';
 import type { QueuedPhoto } from '@/stores/photoQueueEvents';
+import { maxFontScales } from '@/theme/tokens';
 
 import { Button } from '../Button';
 import { useServices } from '../ServicesContext';
@@ -26,6 +27,7 @@ export const RotateButtons = ({ photo }: RotateButtonsProps): ReactNode => {
           label={label}
           icon={icon}
           isCompact
+          maxFontSizeMultiplier={maxFontScales.compact}
           onPress={() => void rotateQueuedPhoto(services, photo, degrees)}
           style={{ flexShrink: 1 }}
         />

@@ -19,7 +19,8 @@ interface SaveModeOptionsProps {
 }
 
 export const SaveModeOptions = ({ saveTarget, form }: SaveModeOptionsProps): ReactNode => {
-  const availableHeight = useWindowDimensions().height - useKeyboardHeight();
+  const { height, fontScale } = useWindowDimensions();
+  const availableHeight = height - useKeyboardHeight();
   const isAvailable = canOverwrite(saveTarget);
   const description = OVERWRITE_UNAVAILABLE_REASONS[saveTarget.access] ?? saveTarget.displayName;
   const overwriteProps = {
@@ -33,7 +34,7 @@ export const SaveModeOptions = ({ saveTarget, form }: SaveModeOptionsProps): Rea
     onPress: () => form.setMode('new'),
   };
 
-  if (availableHeight >= MIN_HEIGHT_FOR_CARDS) {
+  if (availableHeight >= MIN_HEIGHT_FOR_CARDS * fontScale) {
     return (
       <View role="radiogroup" className="gap-2.5">
         <RadioCard {...overwriteProps} description={description} disabled={!isAvailable} />

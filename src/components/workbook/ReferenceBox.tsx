@@ -52,7 +52,7 @@ export const ReferenceBox = ({ sheet }: ReferenceBoxProps): ReactNode => {
         aria-label="Cell reference"
         autoCapitalize="none"
         editable={sheet !== null}
-        placeholder={isFinding ? 'Text, or a cell such as B4' : 'Find'}
+        placeholder={isFinding ? 'Text, or a cell like B4' : 'Find'}
         returnKeyType="go"
         submitBehavior="submit"
         value={findQuery ?? reference}
