@@ -3,17 +3,12 @@ import type { Page } from '@playwright/test';
 import { buildXlsx } from '../test/buildXlsx';
 import { getFixturePath } from '../test/fixtures';
 import { injectFaults } from './support/faults';
-import {
-  deleteUserFile,
-  openFile,
-  pickFile,
-  sendIncomingFile,
-  visitHome,
-  waitForWorkbook,
-} from './support/home';
-import { getButton, getPhoto, insertCameraPhotos, openCamera, takeShots } from './support/photos';
+import { setStoredFile } from './support/fileStore';
+import { openFile, pickFile, sendIncomingFile, visitHome, waitForWorkbook } from './support/home';
+import { getPhoto, insertCameraPhotos, openCamera, takeShots } from './support/photos';
 import { getDialogButton, saveAndDownload } from './support/save';
 import { expect, test } from './support/test';
+import { getControl } from './support/workbook';
 
 const EMPTY_STATE_TEXT = 'Open an .xlsx file to begin';
 const REPORT_PATH = getFixturePath('daily_report.xlsx');
@@ -48,7 +43,7 @@ test('acceptance check 1: a fresh install shows the empty state and Open file', 
   await page.goto('/');
 
   await expect(page.getByText(EMPTY_STATE_TEXT)).toBeVisible();
-  await expect(getButton(page, 'Open file')).toBeVisible();
+  await expect(getControl(page, 'Open file')).toBeVisible();
 });
 
 test('an unknown route leads to Home', async ({ page }) => {
@@ -65,7 +60,7 @@ test('a refused file is replaced through "Choose another"', async ({ page }) => 
   );
 
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose another').tap();
+  await getControl(page, 'Choose another').tap();
   await (await fileChooser).setFiles(REPORT_PATH);
 
   await waitForWorkbook(page);
@@ -75,16 +70,16 @@ test.describe('a recent file', () => {
   test('reopens after a reload', async ({ page }) => {
     await reloadWithRecentFile(page);
 
-    await getButton(page, RECENT_FILE_NAME_PATTERN).tap();
+    await getControl(page, RECENT_FILE_NAME_PATTERN).tap();
 
     await expect(page.getByRole('tab', { name: '7 Jan' })).toBeVisible();
   });
 
   test('is removed with a toast when it no longer exists', async ({ page }) => {
     await reloadWithRecentFile(page);
-    await deleteUserFile(page, 'Downloads/daily_report.xlsx');
+    await setStoredFile(page, 'Downloads/daily_report.xlsx', null);
 
-    await getButton(page, RECENT_FILE_NAME_PATTERN).tap();
+    await getControl(page, RECENT_FILE_NAME_PATTERN).tap();
 
     await expect(page.getByText('daily_report.xlsx no longer exists')).toBeVisible();
     await expect(page.getByText(EMPTY_STATE_TEXT)).toBeVisible();
@@ -94,18 +89,18 @@ test.describe('a recent file', () => {
     await reloadWithRecentFile(page);
     await injectFaults(page, { isGrantLost: true });
 
-    await getButton(page, RECENT_FILE_NAME_PATTERN).tap();
+    await getControl(page, RECENT_FILE_NAME_PATTERN).tap();
     await getDialogButton(page, 'Cancel').tap();
 
-    await expect(getButton(page, RECENT_FILE_NAME_PATTERN)).toBeVisible();
+    await expect(getControl(page, RECENT_FILE_NAME_PATTERN)).toBeVisible();
   });
 
   test('is shared from its menu', async ({ page }) => {
     await reloadWithRecentFile(page);
     const download = page.waitForEvent('download');
 
-    await getButton(page, 'Options for daily_report.xlsx').tap();
-    await getButton(page, 'Share').tap();
+    await getControl(page, 'Options for daily_report.xlsx').tap();
+    await getControl(page, 'Share').tap();
 
     expect((await download).suggestedFilename()).toBe('daily_report.xlsx');
   });
@@ -114,12 +109,12 @@ test.describe('a recent file', () => {
     await openBlankWorkbook(page);
     await insertCameraPhotos(page, 'B2', 1);
     await saveAndDownload(page, 'r1');
-    await getButton(page, 'Back').tap();
+    await getControl(page, 'Back').tap();
     await page.getByTestId('recent-file-thumbnail').waitFor();
 
     await page.reload();
 
-    await expect(getButton(page, /^r1\.xlsx,/).locator('img')).toHaveJSProperty(
+    await expect(getControl(page, /^r1\.xlsx,/).locator('img')).toHaveJSProperty(
       'naturalWidth',
       512,
     );
@@ -130,7 +125,7 @@ test.describe('a draft', () => {
   test('continues on its sheet, with its photos, after a reload', async ({ page }) => {
     await reloadWithDraft(page);
 
-    await getButton(page, 'Continue').tap();
+    await getControl(page, 'Continue').tap();
 
     await expect(page.getByRole('tab', { name: 'Roof', selected: true })).toBeVisible();
     await expect(getPhoto(page, 'B3')).toBeVisible();
@@ -139,7 +134,7 @@ test.describe('a draft', () => {
   test('stays discarded after a confirmation that names its photos', async ({ page }) => {
     await reloadWithDraft(page);
 
-    await getButton(page, 'Discard').tap();
+    await getControl(page, 'Discard').tap();
     await expect(page.getByRole('dialog')).toContainText('2 photos');
     await getDialogButton(page, 'Discard').tap();
     await expect(page.getByText('Unsaved work in survey')).toBeHidden();
@@ -153,12 +148,12 @@ test.describe('a draft', () => {
 test.describe('Open with', () => {
   test('leaves Home under the workbook when Settings was open', async ({ page }) => {
     await visitHome(page);
-    await getButton(page, 'Settings').tap();
+    await getControl(page, 'Settings').tap();
 
     await sendAttachment(page);
-    await getButton(page, 'Back').tap();
+    await getControl(page, 'Back').tap();
 
-    await expect(getButton(page, /^audit\.xlsx,.* · Copy$/)).toBeVisible();
+    await expect(getControl(page, /^audit\.xlsx,.* · Copy$/)).toBeVisible();
   });
 
   test('keeps the shots of an open camera as a draft', async ({ page }) => {
@@ -168,8 +163,8 @@ test.describe('Open with', () => {
     await page.getByText('2 of 5').waitFor();
 
     await sendAttachment(page);
-    await getButton(page, 'Back').tap();
-    await getButton(page, 'Continue').tap();
+    await getControl(page, 'Back').tap();
+    await getControl(page, 'Continue').tap();
 
     await expect(page.getByText('2 of 5')).toBeVisible();
   });

@@ -6,7 +6,6 @@ import { tapCell } from './support/grid';
 import { openSample } from './support/home';
 import {
   confirmPreview,
-  getButton,
   getPhoto,
   insertGalleryPhotos,
   openCamera,
@@ -16,6 +15,7 @@ import {
 import { saveAndDownload } from './support/save';
 import { expect, test } from './support/test';
 import { dragFingers, getBounds, getCenter } from './support/touch';
+import { getControl } from './support/workbook';
 
 const THREE_PHOTOS = [createJpeg(40), createJpeg(80), createJpeg(120)];
 
@@ -46,7 +46,7 @@ test('acceptance check 6: a deleted photo returns with Undo', async ({ page }) =
   await insertGalleryPhotos(page, 'B4', [createJpeg(40)]);
   await tapCell(page, 'B4');
   await page.getByRole('button', { name: 'Change size' }).waitFor();
-  await getButton(page, 'Delete').last().tap();
+  await getControl(page, 'Delete').last().tap();
   await expect(getPhoto(page, 'B4')).toBeHidden();
 
   await page.getByText('Undo').tap();
@@ -58,7 +58,7 @@ test('acceptance check 12: Gallery still works when the camera is denied', async
   await injectFaults(page, { camera: 'denied' });
   await openCamera(page, 'B4');
   await expect(page.getByText('Camera access is off')).toBeVisible();
-  await expect(getButton(page, 'Open settings')).toBeVisible();
+  await expect(getControl(page, 'Open settings')).toBeVisible();
 
   await pickGalleryPhotos(page, [createJpeg(40)]);
   await confirmPreview(page);
@@ -77,7 +77,7 @@ test('a swipe shows the next page of the preview', async ({ page }) => {
 test('the preview stays on its page when the phone is turned', async ({ page }) => {
   await openPhotoSource(page, 'B4:B6');
   await pickGalleryPhotos(page, THREE_PHOTOS);
-  await getButton(page, 'Show B6').tap();
+  await getControl(page, 'Show B6').tap();
   await page.setViewportSize({ width: 844, height: 390 });
 
   const preview = page.getByRole('img', { name: 'Preview of B6' });
@@ -88,7 +88,7 @@ test('the preview stays on its page when the phone is turned', async ({ page }) 
 test('a pinch zooms the viewer', async ({ page }) => {
   await insertGalleryPhotos(page, 'B4', [createOrientedJpeg(1)]);
   await tapCell(page, 'B4');
-  await getButton(page, 'View full screen').tap();
+  await getControl(page, 'View full screen').tap();
   const photo = page.getByRole('img', { name: 'Full-screen photo' });
   const { x, y } = await getCenter(photo);
   await dragFingers(page, [

@@ -5,13 +5,13 @@ import { readSavedPhotos, summarizeJpeg } from '@test/savedPhotos';
 import { openSample } from './support/home';
 import {
   confirmPreview,
-  getButton,
   insertGalleryPhotos,
   openPhotoSource,
   pickGalleryPhotos,
 } from './support/photos';
 import { saveAndDownload } from './support/save';
 import { expect, test } from './support/test';
+import { getControl } from './support/workbook';
 
 /** By EXIF orientation: the quadrants after a rotation of 0°, 90°, 180° and 270°. */
 const EXPECTED_QUADRANTS = {
@@ -78,7 +78,7 @@ test('acceptance check 4: a sideways photo shows upright, turns clockwise and is
   const preview = page.getByRole('img', { name: 'Preview of B4' });
   await expect.poll(() => readScreenQuadrants(preview)).toBe('yellow red green blue');
 
-  await getButton(page, 'Rotate right').tap();
+  await getControl(page, 'Rotate right').tap();
   await expect.poll(() => readScreenQuadrants(preview)).toBe('blue yellow red green');
 
   await confirmPreview(page);
@@ -97,7 +97,7 @@ for (const [orientation, expectedQuadrants] of Object.entries(EXPECTED_QUADRANTS
       ['Show B6', 'Rotate right', 'Rotate right'],
       ['Show B7', 'Rotate left'],
     ].flat()) {
-      await getButton(page, name).tap();
+      await getControl(page, name).tap();
     }
     await confirmPreview(page);
 

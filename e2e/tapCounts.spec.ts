@@ -5,13 +5,7 @@ import range from 'lodash/range';
 
 import { tapCell } from './support/grid';
 import { openFile } from './support/home';
-import {
-  confirmPreview,
-  getButton,
-  getTargetBanner,
-  insertCameraPhotos,
-  takeShots,
-} from './support/photos';
+import { confirmPreview, getTargetBanner, insertCameraPhotos, takeShots } from './support/photos';
 import {
   downloadSharedFile,
   getDialogButton,
@@ -20,6 +14,7 @@ import {
 } from './support/save';
 import { expect, test } from './support/test';
 import { dragFingers } from './support/touch';
+import { getControl } from './support/workbook';
 
 const TAP_COUNT_KEY = 'tapCount';
 
@@ -47,7 +42,7 @@ const listPhotoCells = async (bytes: Uint8Array): Promise<string[]> =>
 const findAsset = async (page: Page, assetId: string): Promise<void> => {
   await page.getByLabel('Cell reference').tap();
   await page.getByLabel('Cell reference').fill(assetId);
-  await getButton(page, new RegExp(`^${assetId} in `)).tap();
+  await getControl(page, new RegExp(`^${assetId} in `)).tap();
 };
 
 test.beforeEach(({ page }) => page.addInitScript(recordTaps, TAP_COUNT_KEY));
@@ -58,10 +53,10 @@ test('the inspection form goes from Home to a shared file with 40 photos in 50 t
   test.slow();
   await openFile(page, getFixturePath('inspection_form.xlsx'));
   await tapCell(page, 'B6');
-  for (const name of ['Similar', 'Insert 40 photos', 'Camera']) await getButton(page, name).tap();
+  for (const name of ['Similar', 'Insert 40 photos', 'Camera']) await getControl(page, name).tap();
   await expect(getTargetBanner(page).getByText('North gate: kerb', { exact: true })).toBeVisible();
   await takeShots(page, 40);
-  await getButton(page, 'Done').tap();
+  await getControl(page, 'Done').tap();
   await confirmPreview(page);
   await openSaveDialog(page);
   await getDialogButton(page, 'Save').tap();
@@ -74,13 +69,13 @@ test('the inspection form goes from Home to a shared file with 40 photos in 50 t
 test("the camera names each of the daily report's six boxes", async ({ page }) => {
   await openFile(page, getFixturePath('daily_report.xlsx'));
   await tapCell(page, 'E13');
-  for (const name of ['Similar', 'Insert 6 photos', 'Camera']) await getButton(page, name).tap();
+  for (const name of ['Similar', 'Insert 6 photos', 'Camera']) await getControl(page, name).tap();
   for (const label of ['Site entrance', 'Toolbox talk', 'Before work']) {
     await expect(getTargetBanner(page).getByText(label, { exact: true })).toBeVisible();
     await takeShots(page, 1);
   }
   await takeShots(page, 3);
-  await getButton(page, 'Done').tap();
+  await getControl(page, 'Done').tap();
   await confirmPreview(page);
 
   const expectedCells = ['A10', 'N10', 'A21', 'N21', 'A32', 'N32'];
@@ -94,7 +89,7 @@ test('after a first photo, an asset is found and photographed in 7 taps', async 
 
   await findAsset(page, '01234');
   for (const name of ['Insert 1 photo', 'Camera', 'Take photo', 'Done'])
-    await getButton(page, name).tap();
+    await getControl(page, name).tap();
   await confirmPreview(page);
 
   expect(await getTapCount(page)).toBe(7);

@@ -1,13 +1,18 @@
 import type { Page } from '@playwright/test';
+import { buildXlsx } from '@test/buildXlsx';
+import { readSampleReport } from '@test/fixtures';
 
-import { buildXlsx } from '../../test/buildXlsx';
-import { readSampleReport } from '../../test/fixtures';
+import { getJournalPath } from '@/actions/storagePaths';
+
+import { getStorageKey } from '../../dev/fakeStorageService';
 import { captureState } from '../support/captureState';
 import { injectFaults } from '../support/faults';
-import { deleteUserFile, openFile, pickFile, visitHome } from '../support/home';
-import { getButton, insertCameraPhotos } from '../support/photos';
+import { setStoredFile } from '../support/fileStore';
+import { openFile, pickFile, visitHome } from '../support/home';
+import { insertCameraPhotos } from '../support/photos';
 import { getDialogButton, saveAndDownload } from '../support/save';
 import { test } from '../support/test';
+import { getControl } from '../support/workbook';
 
 const LONG_FILE_NAME =
   'Northern depot quarterly roof and drainage inspection_final_v12_approved_by_client.xlsx';
@@ -17,7 +22,7 @@ const openReportAs = (page: Page, name: string): Promise<void> =>
 
 const addRecentFile = async (page: Page, name: string): Promise<void> => {
   await openReportAs(page, name);
-  await getButton(page, 'Back').tap();
+  await getControl(page, 'Back').tap();
 };
 
 /** Leaves a recent file with a thumbnail, and a draft of it with three more photos. */
@@ -27,7 +32,7 @@ const addDraft = async (page: Page, name: string): Promise<void> => {
   await saveAndDownload(page, name);
   await insertCameraPhotos(page, 'B5:B7', 3);
   await page.reload();
-  await getButton(page, 'Continue').waitFor();
+  await getControl(page, 'Continue').waitFor();
 };
 
 const captureDialog = async (page: Page, stateName: string): Promise<void> => {
@@ -49,16 +54,16 @@ test('draft and recent files', async ({ page }) => {
   await addDraft(page, 'Harbour yard');
   await captureState(page, 'home-draft');
 
-  await getButton(page, /^Harbour yard\.xlsx,/).tap();
+  await getControl(page, /^Harbour yard\.xlsx,/).tap();
   await captureDialog(page, 'home-draft-offer');
-  await getButton(page, 'Cancel').tap();
+  await getControl(page, 'Cancel').tap();
 
-  await getButton(page, 'Discard').tap();
+  await getControl(page, 'Discard').tap();
   await captureDialog(page, 'home-draft-discard');
   await getDialogButton(page, 'Discard').tap();
   await captureState(page, 'home-recent-files');
 
-  await getButton(page, 'Options for Harbour yard.xlsx').tap();
+  await getControl(page, 'Options for Harbour yard.xlsx').tap();
   await captureState(page, 'home-recent-file-menu');
 });
 
@@ -68,18 +73,27 @@ test('long names', async ({ page }) => {
   await captureState(page, 'home-long-names');
 });
 
+test('unreadable drafts', async ({ page }) => {
+  await addRecentFile(page, 'Playground audit.xlsx');
+  await setStoredFile(page, getStorageKey(getJournalPath('damaged')), 'not a journal');
+  await setStoredFile(page, getStorageKey(getJournalPath('newer')), '{"version":999}');
+  await page.reload();
+  await page.getByText("Unsaved work that can't be read").waitFor();
+  await captureState(page, 'home-unreadable-drafts');
+});
+
 test('missing file', async ({ page }) => {
   await addRecentFile(page, 'Playground audit.xlsx');
   await addRecentFile(page, 'Block C facade.xlsx');
-  await deleteUserFile(page, 'Downloads/Block C facade.xlsx');
-  await getButton(page, /^Block C facade\.xlsx,/).tap();
+  await setStoredFile(page, 'Downloads/Block C facade.xlsx', null);
+  await getControl(page, /^Block C facade\.xlsx,/).tap();
   await captureState(page, 'home-missing-file');
 });
 
 test('lost grant', async ({ page }) => {
   await addRecentFile(page, 'Block C facade.xlsx');
   await injectFaults(page, { isGrantLost: true });
-  await getButton(page, /^Block C facade\.xlsx,/).tap();
+  await getControl(page, /^Block C facade\.xlsx,/).tap();
   await captureDialog(page, 'home-lost-grant');
 });
 
@@ -108,6 +122,6 @@ test('over a limit', async ({ page }) => {
 
 test('storage full', async ({ page }) => {
   await injectFaults(page, { isStorageFull: true });
-  await getButton(page, 'Try a sample report').tap();
+  await getControl(page, 'Try a sample report').tap();
   await captureDialog(page, 'home-storage-full');
 });

@@ -6,7 +6,6 @@ import { injectFaults } from '../support/faults';
 import { tapCell } from '../support/grid';
 import { openSample } from '../support/home';
 import {
-  getButton,
   insertCameraPhotos,
   openCamera,
   openPhotoSource,
@@ -14,7 +13,7 @@ import {
   takeShots,
 } from '../support/photos';
 import { expect, test } from '../support/test';
-import { selectCells } from '../support/workbook';
+import { getControl, selectCells } from '../support/workbook';
 
 const waitForThumbnails = (page: Page): Promise<void> =>
   expect(page.getByRole('progressbar', { includeHidden: true })).toHaveCount(0, {
@@ -24,14 +23,14 @@ const waitForThumbnails = (page: Page): Promise<void> =>
 const shootInto = async (page: Page, reference: string, shotCount: number): Promise<void> => {
   await openCamera(page, reference);
   await takeShots(page, shotCount);
-  await expect(getButton(page, /^Retake/)).toHaveCount(shotCount);
+  await expect(getControl(page, /^Retake/)).toHaveCount(shotCount);
   await waitForThumbnails(page);
 };
 
 const openPreview = async (page: Page, reference: string, shotCount: number): Promise<void> => {
   await shootInto(page, reference, shotCount);
-  await getButton(page, 'Done').tap();
-  await getButton(page, /^Confirm/).waitFor();
+  await getControl(page, 'Done').tap();
+  await getControl(page, /^Confirm/).waitFor();
   await waitForThumbnails(page);
 };
 
@@ -39,7 +38,7 @@ const openPhotoActions = async (page: Page): Promise<void> => {
   await insertCameraPhotos(page, 'B4:B8', 5);
   await selectCells(page, 'B5');
   await tapCell(page, 'B5');
-  await getButton(page, 'Change size').waitFor();
+  await getControl(page, 'Change size').waitFor();
   await waitForThumbnails(page);
 };
 
@@ -47,7 +46,7 @@ test.beforeEach(({ page }) => openSample(page));
 
 test('photo source', async ({ page }) => {
   await openPhotoSource(page, 'B6:B8');
-  await getButton(page, 'Camera').waitFor();
+  await getControl(page, 'Camera').waitFor();
   await captureState(page, 'photo-source');
 });
 
@@ -76,7 +75,7 @@ test('camera with all cells filled', async ({ page }) => {
 
 test('camera retake', async ({ page }) => {
   await shootInto(page, 'B4:B8', 3);
-  await getButton(page, 'Retake B6').tap();
+  await getControl(page, 'Retake B6').tap();
   await captureState(page, 'camera-retake');
 });
 
@@ -89,7 +88,7 @@ test('camera capture failed', async ({ page }) => {
 
 test('camera closing with shots taken', async ({ page }) => {
   await shootInto(page, 'B4:B8', 2);
-  await getButton(page, 'Close camera').tap();
+  await getControl(page, 'Close camera').tap();
   await captureState(page, 'camera-closing');
 });
 
@@ -101,7 +100,7 @@ for (const [label, stateName] of [
 ]) {
   test(`preview ${label}`, async ({ page }) => {
     await openPreview(page, 'B4:B6', 3);
-    await getButton(page, 'Show B5').tap();
+    await getControl(page, 'Show B5').tap();
     await page.getByRole('radio', { name: label }).tap();
     await captureState(page, `preview-${stateName}`);
   });
@@ -117,7 +116,7 @@ test('preview invalid custom size', async ({ page }) => {
 test('preview replace confirmation', async ({ page }) => {
   await insertCameraPhotos(page, 'B5', 1);
   await openPreview(page, 'B5', 1);
-  await getButton(page, 'Confirm 1 photo').tap();
+  await getControl(page, 'Confirm 1 photo').tap();
   await captureState(page, 'preview-replace');
 });
 
@@ -146,7 +145,7 @@ test('preview processing', async ({ page }) => {
   await openCamera(page, 'B4:B5');
   await injectFaults(page, { fileDelayMs: 2000 });
   await takeShots(page, 1);
-  await getButton(page, 'Done').tap();
+  await getControl(page, 'Done').tap();
   await page.getByText('Preparing this photo…').waitFor();
   await captureState(page, 'preview-processing');
 });
@@ -158,13 +157,13 @@ test('photo actions', async ({ page }) => {
 
 test('photo change size', async ({ page }) => {
   await openPhotoActions(page);
-  await getButton(page, 'Change size').tap();
+  await getControl(page, 'Change size').tap();
   await page.getByRole('radio', { name: 'Custom' }).tap();
   await captureState(page, 'photo-change-size');
 });
 
 test('photo viewer', async ({ page }) => {
   await openPhotoActions(page);
-  await getButton(page, 'View full screen').tap();
+  await getControl(page, 'View full screen').tap();
   await captureState(page, 'photo-viewer');
 });

@@ -49,18 +49,3 @@ export const sendIncomingFile = (page: Page, { name, buffer }: NamedBuffer): Pro
     },
     { fileName: name, bytes: [...buffer] },
   );
-
-/** Deletes a file from the dev entry point's store, as another app would on a phone. */
-export const deleteUserFile = (page: Page, uri: string): Promise<void> =>
-  page.evaluate(
-    (key) =>
-      new Promise<void>((resolve) => {
-        const request = indexedDB.open('cellshot');
-        request.onsuccess = () => {
-          const transaction = request.result.transaction('files', 'readwrite');
-          transaction.objectStore('files').delete(key);
-          transaction.oncomplete = () => resolve();
-        };
-      }),
-    uri,
-  );

@@ -1,9 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { selectCells } from './workbook';
-
-export const getButton = (page: Page, name: string | RegExp): Locator =>
-  page.getByRole('button', { name, exact: true });
+import { getControl, selectCells } from './workbook';
 
 export const getPhoto = (page: Page, reference: string): Locator =>
   page.getByRole('img', { name: new RegExp(`^Photo in ${reference}\\b`) });
@@ -13,23 +10,23 @@ export const getTargetBanner = (page: Page): Locator => page.getByRole('status')
 
 export const openPhotoSource = async (page: Page, reference: string): Promise<void> => {
   await selectCells(page, reference);
-  await getButton(page, 'Insert Photo').tap();
+  await getControl(page, 'Insert Photo').tap();
 };
 
 export const openCamera = async (page: Page, reference: string): Promise<void> => {
   await openPhotoSource(page, reference);
-  await getButton(page, 'Camera').tap();
+  await getControl(page, 'Camera').tap();
 };
 
 export const takeShots = async (page: Page, shotCount: number): Promise<void> => {
-  for (let index = 0; index < shotCount; index += 1) await getButton(page, 'Take photo').tap();
+  for (let index = 0; index < shotCount; index += 1) await getControl(page, 'Take photo').tap();
 };
 
 /** Taps Gallery on the source sheet, and picks `photos` in that order. */
 export const pickGalleryPhotos = async (page: Page, photos: Uint8Array[]): Promise<void> => {
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    getButton(page, /gallery$/i).tap(),
+    getControl(page, /gallery$/i).tap(),
   ]);
   await fileChooser.setFiles(
     photos.map((bytes, index) => ({
@@ -44,8 +41,8 @@ export const pickGalleryPhotos = async (page: Page, photos: Uint8Array[]): Promi
 const PROCESSING_TIMEOUT_MS = 150_000;
 
 export const confirmPreview = async (page: Page): Promise<void> => {
-  await getButton(page, /^Confirm/).tap();
-  await expect(getButton(page, 'Insert Photo')).toBeVisible({ timeout: PROCESSING_TIMEOUT_MS });
+  await getControl(page, /^Confirm/).tap();
+  await expect(getControl(page, 'Insert Photo')).toBeVisible({ timeout: PROCESSING_TIMEOUT_MS });
 };
 
 export const insertGalleryPhotos = async (
@@ -66,6 +63,6 @@ export const insertCameraPhotos = async (
 ): Promise<void> => {
   await openCamera(page, reference);
   await takeShots(page, shotCount);
-  await getButton(page, 'Done').tap();
+  await getControl(page, 'Done').tap();
   await confirmPreview(page);
 };

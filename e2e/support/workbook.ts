@@ -5,7 +5,7 @@ import { longPressLocator } from './touch';
 
 type Role = Parameters<Page['getByRole']>[0];
 
-export const getControl = (page: Page, name: string, role: Role = 'button'): Locator =>
+export const getControl = (page: Page, name: string | RegExp, role: Role = 'button'): Locator =>
   page.getByRole(role, { name, exact: true });
 
 export const openBytes = (page: Page, bytes: Uint8Array): Promise<void> =>
