@@ -8,3 +8,8 @@ body {
   background: #0a0a0a;
   user-select: none;
 }
+
+/* A phone finds the target of a touch when it lands. A browser records every target on each paint. */
+[data-testid='sheet-layer'] > :not([role='img']) {
+  pointer-events: none;
+}

@@ -1,20 +1,16 @@
-/** Draws the image at `uri` over `backgroundColor`, downscaled to `maxSide` if it is larger. */
+/** Draws the image at `uri` over `backgroundColor`. */
 export const drawImageOnCanvas = async (
   uri: string,
   backgroundColor: string,
-  maxSide = Infinity,
 ): Promise<OffscreenCanvasRenderingContext2D> => {
   const image = Object.assign(new Image(), { src: uri });
   await image.decode();
-  const scale = Math.min(maxSide / Math.max(image.naturalWidth, image.naturalHeight), 1);
-  const width = Math.max(Math.round(image.naturalWidth * scale), 1);
-  const height = Math.max(Math.round(image.naturalHeight * scale), 1);
+  const { naturalWidth: width, naturalHeight: height } = image;
   const context = new OffscreenCanvas(width, height).getContext('2d');
   if (!context) throw new Error('canvas has no 2d context');
   context.fillStyle = backgroundColor;
   context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'medium';
-  context.drawImage(image, 0, 0, width, height);
+  context.drawImage(image, 0, 0);
   return context;
 };
 

@@ -2,10 +2,25 @@ import { createStore, del, get, keys, promisifyRequest, set, update } from 'idb-
 
 import type { FileStore } from './fileStore';
 
-const createBlob = (bytes: Uint8Array): Blob => new Blob([bytes.slice()]);
+const CHUNK_BYTES = 2 ** 20;
+
+const createBlob = (bytes: Uint8Array): Blob => new Blob([bytes as Uint8Array<ArrayBuffer>]);
 
 const readBlob = async (blob: Blob | Response): Promise<Uint8Array> =>
   new Uint8Array(await blob.arrayBuffer());
+
+const computeDigest = async (bytes: Uint8Array): Promise<Uint8Array> =>
+  new Uint8Array(await crypto.subtle.digest('SHA-1', bytes as Uint8Array<ArrayBuffer>));
+
+/** A phone hashes on a background thread. Here `digest` copies its input first, so it gets chunks. */
+const computeHash = async (bytes: Uint8Array): Promise<string> => {
+  const chunkDigests: number[] = [];
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+    chunkDigests.push(...(await computeDigest(bytes.subarray(offset, offset + CHUNK_BYTES))));
+  }
+  const digest = await computeDigest(new Uint8Array(chunkDigests));
+  return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
+};
 
 /** Stores each file as a list of blobs, so that an append does not copy the earlier bytes. */
 export const createIndexedDbFileStore = (): FileStore => {
@@ -42,9 +57,6 @@ export const createIndexedDbFileStore = (): FileStore => {
       return URL.createObjectURL(blob);
     },
     readUri: async (uri) => readBlob(await fetch(uri)),
-    computeHash: async (bytes) => {
-      const digest = new Uint8Array(await crypto.subtle.digest('SHA-1', bytes.slice()));
-      return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
-    },
+    computeHash,
   };
 };
