@@ -3,7 +3,7 @@ import { buildXlsx, type SheetDefinition } from '@test/buildXlsx';
 import { buildFrozenPaneXml, buildSheetViewXml, defineDenseSheet } from '@test/gridDefinitions';
 
 import { dragCells, getCellCenter, longPressCell, tapCell } from './support/grid';
-import { openFile } from './support/home';
+import { openFile, openSample } from './support/home';
 import { expect, test } from './support/test';
 import { dragFingers, getBounds, getCenter } from './support/touch';
 import { selectCells } from './support/workbook';
@@ -151,6 +151,12 @@ test('a header selects its column within the used area', async ({ page }) => {
   const { x, y } = await getCenter(page.getByTestId('header-B'));
   await page.touchscreen.tap(x, y);
   await expectSelection(page, 'B1:B9');
+});
+
+test('the reference box does not scroll to a range that is already visible', async ({ page }) => {
+  await openSample(page);
+  const movement = await measureMovement(page, 'A1', () => selectCells(page, 'B4:B6'));
+  expect(movement).toEqual({ x: 0, y: 0 });
 });
 
 test('Add cells toggles separate cells and numbers them', async ({ page }) => {

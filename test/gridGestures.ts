@@ -12,6 +12,7 @@ type LayerStyle = { transform: [{ translateX: number }, { translateY: number }] 
 
 /** Longer than the grid's scroll animation. */
 const SETTLE_MS = 300;
+const FRAME_MS = 20;
 const QUERY_OPTIONS = { includeHiddenElements: true };
 
 const getHeaderCenter = (label: string): Point => {
@@ -32,17 +33,22 @@ export const getCellCenter = (reference: string): Point => ({
   y: getHeaderCenter(reference.replace(/\D/g, '')).y,
 });
 
+/** React commits when an `act` ends, and the grid waits for a commit before it mounts more tiles. */
+const advanceFrames = async (): Promise<void> => {
+  for (let elapsedMs = 0; elapsedMs < SETTLE_MS; elapsedMs += FRAME_MS) {
+    await act(() => jest.advanceTimersByTimeAsync(FRAME_MS));
+  }
+};
+
 /** Advances the fake timers until the grid has stopped scrolling and has mounted its tiles. */
 export const waitForGrid = async (): Promise<void> => {
   await screen.findByTestId('grid', QUERY_OPTIONS);
-  await act(() => jest.advanceTimersByTimeAsync(SETTLE_MS));
+  await advanceFrames();
 };
 
 const fireGridGesture = async (testId: string, events: GestureEvents): Promise<void> => {
-  await act(async () => {
-    fireGestureHandler(getByGestureTestId(testId), events);
-    await jest.advanceTimersByTimeAsync(SETTLE_MS);
-  });
+  await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
+  await advanceFrames();
 };
 
 export const tapCell = async (reference: string): Promise<void> => {

@@ -35,7 +35,8 @@ export const createSceneInput = (sheet: Sheet, viewport?: Partial<Viewport>): Sc
   staleCells: undefined,
   pixelRatio: 1,
   isPinching: false,
-  scrollAxis: null,
+  velocity: null,
+  maxRowCount: Infinity,
   canCreateViews: () => true,
 });
 

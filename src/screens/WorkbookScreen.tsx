@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useDeferredValue, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,7 +24,10 @@ export const WorkbookScreen = (): ReactNode => {
   useLeaveGuard();
   // A restored draft has edits before any command has run.
   useEffect(() => void refreshStaleCells(), []);
+  // A deferred render yields, whereas the one that navigation starts would block until it ends.
+  const isContentMounted = useDeferredValue(true, false);
 
+  if (!isContentMounted) return <View className="flex-1 bg-surface" />;
   return (
     <View
       className={`flex-1 bg-surface ${isLandscape ? 'flex-row' : 'flex-col'}`}

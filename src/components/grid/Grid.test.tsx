@@ -36,3 +36,14 @@ it('draws dashes on the four sides of a copied range', async () => {
 
   expect(listHiddenElements('copied-range-dashes')).toHaveLength(4);
 });
+
+it('draws no order badge over the text of a low cell', async () => {
+  await renderWorkbook(await buildXlsx({ sheets: [{ cells: { B3: 'Pass' } }] }));
+
+  await selectCells('B2:B4');
+
+  expect(listHiddenElements('target-badge').map(({ children }) => children)).toEqual([
+    ['1'],
+    ['3'],
+  ]);
+});

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useDeferredValue, useRef } from 'react';
 import { View } from 'react-native';
 
 import { selectActiveSheet, useSession } from '@/stores/workbook.store';
@@ -17,10 +17,14 @@ export const Grid = ({ bottomInset, ...pressCallbacks }: GridProps): ReactNode =
   const sheet = useSession(selectActiveSheet);
   const viewRef = useRef<View>(null);
   const { frame, measureGrid } = useGridFrame(viewRef, bottomInset);
+  // The first render of the cells is the longest, and a deferred one yields.
+  const isMeasured = useDeferredValue(frame !== null);
 
   return (
     <View ref={viewRef} onLayout={measureGrid} className="flex-1 overflow-hidden bg-sheet">
-      {frame && <SheetGrid key={sheet.id} sheet={sheet} frame={frame} {...pressCallbacks} />}
+      {frame && isMeasured && (
+        <SheetGrid key={sheet.id} sheet={sheet} frame={frame} {...pressCallbacks} />
+      )}
     </View>
   );
 };

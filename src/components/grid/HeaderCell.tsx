@@ -1,9 +1,14 @@
 import { memo, type ReactNode } from 'react';
-import { PixelRatio, StyleSheet, Text, type TextStyle } from 'react-native';
-
-import { colors, fonts } from '@/theme/tokens';
+import { PixelRatio, Text, type TextStyle } from 'react-native';
 
 import { useGridContext } from './GridContext';
+import {
+  getHeaderBorderStyle,
+  getHeaderFont,
+  HEADER_BORDER_WIDTH,
+  headerStyles,
+  LINE_HEIGHT_RATIO,
+} from './headerStyles';
 
 interface HeaderCellProps {
   axis: 'x' | 'y';
@@ -17,25 +22,19 @@ interface HeaderCellProps {
   isSelected: boolean;
 }
 
-const BORDER_WIDTH = 1;
-const MIN_FONT_SIZE = 5;
-const LINE_HEIGHT_RATIO = 1.2;
-
 const getLayoutStyle = (props: HeaderCellProps): TextStyle => {
   const { axis, label, start, end, thickness, maxFontSize } = props;
   const offset = PixelRatio.roundToNearestPixel(start);
   const length = PixelRatio.roundToNearestPixel(end) - offset;
   const height = axis === 'x' ? thickness : length;
-  const fittingSize = (length - BORDER_WIDTH) / (axis === 'x' ? label.length : LINE_HEIGHT_RATIO);
-  const fontSize = Math.max(Math.min(fittingSize, maxFontSize), MIN_FONT_SIZE);
-  const lineHeight = fontSize * LINE_HEIGHT_RATIO;
+  const font = getHeaderFont(length, axis === 'x' ? label.length : LINE_HEIGHT_RATIO, maxFontSize);
+  const lineHeight = font.fontSize * LINE_HEIGHT_RATIO;
   return {
     ...(axis === 'x' ? { left: offset, width: length } : { top: offset, width: thickness }),
-    ...(fittingSize < MIN_FONT_SIZE && { color: 'transparent' }),
+    ...font,
     height,
-    fontSize,
     lineHeight,
-    paddingTop: Math.max((height - BORDER_WIDTH - lineHeight) / 2, 0),
+    paddingTop: Math.max((height - HEADER_BORDER_WIDTH - lineHeight) / 2, 0),
   };
 };
 
@@ -49,43 +48,13 @@ export const HeaderCell = memo(function HeaderCell(props: HeaderCellProps): Reac
       cssInterop={false}
       allowFontScaling={false}
       style={[
-        styles.cell,
-        (isRightToLeft ? mirroredBorderStyles : borderStyles)[axis],
-        isSelected && styles.selected,
+        headerStyles.label,
+        getHeaderBorderStyle(axis, isRightToLeft),
+        isSelected && headerStyles.selected,
         getLayoutStyle(props),
       ]}
     >
       {label}
     </Text>
   );
-});
-
-const styles = StyleSheet.create({
-  cell: {
-    position: 'absolute',
-    borderColor: colors.gridLine,
-    color: colors.gridHeaderText,
-    fontFamily: fonts.medium,
-    textAlign: 'center',
-    includeFontPadding: false,
-  },
-  selected: {
-    backgroundColor: colors.gridHeaderSelected,
-    color: colors.gridHeaderSelectedText,
-    fontFamily: fonts.semibold,
-  },
-});
-
-const borderStyles = StyleSheet.create({
-  x: { borderLeftWidth: BORDER_WIDTH, borderBottomWidth: BORDER_WIDTH },
-  y: { borderTopWidth: BORDER_WIDTH, borderRightWidth: BORDER_WIDTH },
-});
-
-const mirroredBorderStyles = StyleSheet.create({
-  x: {
-    borderRightWidth: BORDER_WIDTH,
-    borderBottomWidth: BORDER_WIDTH,
-    transform: [{ scaleX: -1 }],
-  },
-  y: { borderTopWidth: BORDER_WIDTH, borderLeftWidth: BORDER_WIDTH, transform: [{ scaleX: -1 }] },
 });

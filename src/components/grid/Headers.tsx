@@ -7,11 +7,13 @@ import { useSelectionStore } from '@/stores/selection.store';
 import { colors } from '@/theme/tokens';
 import { listColumnHeaders, listRowHeaders } from '@/workbook/layout/headers';
 import { getLayerProjection } from '@/workbook/layout/layers';
+import { listBandIndexes } from '@/workbook/layout/placeholders';
 import type { PaneScene, Scene } from '@/workbook/layout/scene';
 
 import { gridStyles } from './gridStyles';
 import { HeaderCell } from './HeaderCell';
 import { PaneClip } from './PaneClip';
+import { RowNumberBand } from './placeholders/RowNumberBand';
 import { SheetLayer } from './SheetLayer';
 
 /** The labels shrink with the cell text, within these sizes. */
@@ -28,7 +30,11 @@ interface HeaderProps {
 const listDependencies = ({ axis, pane, zoom, thickness }: HeaderProps): unknown[] => {
   const { rows, columns } = pane.context.layout;
   const { x, y, width, height } = pane.mountedBounds;
-  return [zoom, thickness, ...(axis === 'x' ? [columns, x, width] : [rows, y, height])];
+  return [
+    zoom,
+    thickness,
+    ...(axis === 'x' ? [columns, x, width] : [rows, y, height, pane.tiledRows]),
+  ];
 };
 
 const areHeaderPropsEqual = (previous: HeaderProps, next: HeaderProps): boolean =>
@@ -43,6 +49,18 @@ const Header = memo(function Header({ axis, pane, zoom, thickness }: HeaderProps
   return (
     <PaneClip pane={pane} style={{ backgroundColor: colors.gridHeader, ...sizeLimit }}>
       <SheetLayer pane={pane} projection={projection} axis={axis}>
+        {axis === 'y' &&
+          listBandIndexes(pane.mountedBounds, zoom).map((index) => (
+            <RowNumberBand
+              key={index}
+              rows={pane.context.layout.rows}
+              zoom={zoom}
+              index={index}
+              originY={projection.y}
+              width={thickness}
+              maxFontSize={maxFontSize}
+            />
+          ))}
         {headers.map(({ label, start, end, isSelected }) => (
           <HeaderCell
             key={label}
@@ -77,7 +95,11 @@ export const Headers = ({ scene: { panes, zoom, metrics } }: HeadersProps): Reac
       {rowPanes.map((pane) => (
         <Header key={pane.key} axis="y" pane={pane} zoom={zoom} thickness={width} />
       ))}
-      <View className="border-b border-r border-gridLine bg-gridHeader" style={{ width, height }} />
+      <View
+        testID="grid-corner"
+        className="border-b border-r border-gridLine bg-gridHeader"
+        style={{ width, height }}
+      />
     </View>
   );
 };

@@ -2,11 +2,13 @@ import { memo, type ReactNode } from 'react';
 
 import { getLayerProjection } from '@/workbook/layout/layers';
 import type { PaneScene } from '@/workbook/layout/scene';
+import { getCellSource } from '@/workbook/workbook';
 
 import { CellTextView } from './CellTextView';
 import { PictureLayer } from './drawings/PictureLayer';
 import { Shapes } from './drawings/Shapes';
 import { PaneClip } from './PaneClip';
+import { PlaceholderLines } from './placeholders/PlaceholderLines';
 import { CopiedRangeOutline } from './selection/CopiedRangeOutline';
 import { SelectionOutlines } from './selection/SelectionOutlines';
 import { TargetBadges } from './selection/TargetBadges';
@@ -36,11 +38,22 @@ const Overlays = memo(function Overlays({ pane, zoom }: PaneProps): ReactNode {
   );
 }, areOverlayPropsEqual);
 
+const Placeholder = memo(function Placeholder({ pane, zoom }: PaneProps): ReactNode {
+  if (!getCellSource(pane.context.layout.sheet).view.showGridLines) return null;
+  const projection = getLayerProjection(pane.mountedBounds, zoom);
+  return (
+    <SheetLayer pane={pane} projection={projection}>
+      <PlaceholderLines pane={pane} projection={projection} />
+    </SheetLayer>
+  );
+}, areOverlayPropsEqual);
+
 /** The scrolling part of the sheet, or one of its frozen parts. */
 export const Pane = memo(function Pane({ pane, zoom }: PaneProps): ReactNode {
   const projection = getLayerProjection(pane.mountedBounds, zoom);
   return (
     <PaneClip pane={pane}>
+      <Placeholder pane={pane} zoom={zoom} />
       <TileLayers pane={pane} />
       {pane.detachedTexts.length > 0 && (
         <SheetLayer pane={pane} projection={projection}>

@@ -1,5 +1,6 @@
-import { memo, type ReactNode, useSyncExternalStore } from 'react';
+import { memo, type ReactNode, startTransition, useLayoutEffect, useState } from 'react';
 
+import type { Scene } from '@/workbook/layout/scene';
 import type { SceneController } from '@/workbook/layout/sceneController';
 
 import { Headers } from './Headers';
@@ -9,9 +10,23 @@ interface SceneViewProps {
   controller: SceneController;
 }
 
+/** Scrolling renders as a transition, which React interrupts for frames and touches. */
+const useRenderedScene = (controller: SceneController): Scene => {
+  const [scene, setScene] = useState(controller.getScene);
+  useLayoutEffect(() => {
+    const renderScene = (): void => setScene(controller.getScene());
+    renderScene();
+    return controller.subscribe((isUrgent) =>
+      isUrgent ? renderScene() : startTransition(renderScene),
+    );
+  }, [controller]);
+  useLayoutEffect(() => controller.markSceneRendered(scene), [controller, scene]);
+  return scene;
+};
+
 /** The only component that renders for every change of the mounted tiles. */
 export const SceneView = memo(function SceneView({ controller }: SceneViewProps): ReactNode {
-  const scene = useSyncExternalStore(controller.subscribe, controller.getScene);
+  const scene = useRenderedScene(controller);
   return (
     <>
       {scene.panes.map((pane) => (

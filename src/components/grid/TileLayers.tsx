@@ -23,6 +23,7 @@ const TileShapes = memo(function TileShapes({ tile }: TileProps): ReactNode {
   const { x, y, width, height } = getTileFrame(tile);
   return (
     <Svg
+      testID="tile"
       width={width}
       height={height}
       style={{ position: 'absolute', left: x, top: y, backgroundColor: colors.sheet }}

@@ -8,8 +8,12 @@ import { useServices } from '../ServicesContext';
 
 const LOADING_THUMBNAIL: Thumbnail = { status: 'loading' };
 
-/** Extracts and downscales `media` on demand. A cached thumbnail is ready on the first render. */
-export const useThumbnailUri = (media: MediaReference, maxSide = THUMBNAIL_MAX_SIDE): Thumbnail => {
+/** Extracts and downscales `media` while `canLoad`. A cached thumbnail is ready on the first render. */
+export const useThumbnailUri = (
+  media: MediaReference,
+  maxSide = THUMBNAIL_MAX_SIDE,
+  canLoad = true,
+): Thumbnail => {
   const services = useServices();
   const key = getThumbnailKey(media, maxSide);
   const thumbnail = useThumbnailsStore(({ thumbnails }) => thumbnails.get(key));
@@ -18,11 +22,11 @@ export const useThumbnailUri = (media: MediaReference, maxSide = THUMBNAIL_MAX_S
   );
 
   useEffect(() => {
-    if (thumbnail) return undefined;
+    if (thumbnail || !canLoad) return undefined;
     const controller = new AbortController();
     void startRequest(controller.signal);
     return () => controller.abort();
-  }, [key, thumbnail]);
+  }, [key, thumbnail, canLoad]);
 
   return thumbnail ?? LOADING_THUMBNAIL;
 };

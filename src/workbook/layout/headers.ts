@@ -1,7 +1,7 @@
 import type { Range } from '../range';
 import { formatColumnName } from '../reference';
 import { listTracks } from './axis';
-import { getBottom, getRight } from './rectangle';
+import { getRight } from './rectangle';
 import type { PaneScene } from './scene';
 
 interface Header {
@@ -25,14 +25,12 @@ export const listColumnHeaders = (
   );
 
 export const listRowHeaders = (
-  { context, mountedBounds }: PaneScene,
+  { context, tiledRows }: PaneScene,
   ranges: readonly Range[],
 ): Header[] =>
-  listTracks(context.layout.rows, mountedBounds.y, getBottom(mountedBounds)).map(
-    ({ index, start, end }) => ({
-      label: String(index + 1),
-      start,
-      end,
-      isSelected: ranges.some((range) => range.firstRow <= index && index <= range.lastRow),
-    }),
-  );
+  listTracks(context.layout.rows, tiledRows.top, tiledRows.bottom).map(({ index, start, end }) => ({
+    label: String(index + 1),
+    start,
+    end,
+    isSelected: ranges.some((range) => range.firstRow <= index && index <= range.lastRow),
+  }));

@@ -24,6 +24,10 @@ const COMMENT_MARKER_SIZE = 7;
 /** Lines stop growing thicker at this zoom. */
 const MAX_LINE_ZOOM = 1.5;
 
+/** A whole number of device pixels. */
+export const getThinLineWidth = (zoom: number, pixelRatio: number): number =>
+  Math.max(Math.floor(Math.min(zoom, MAX_LINE_ZOOM) * pixelRatio), 1) / pixelRatio;
+
 /** Collects shapes given in sheet px, and aligns them to device pixels so that they stay sharp. */
 export class PathBuilder {
   private gridLines = '';
@@ -36,8 +40,7 @@ export class PathBuilder {
     private readonly projection: Projection,
     private readonly pixelRatio: number,
   ) {
-    const pixelCount = Math.floor(Math.min(projection.zoom, MAX_LINE_ZOOM) * pixelRatio);
-    this.thinWidth = Math.max(pixelCount, 1) / pixelRatio;
+    this.thinWidth = getThinLineWidth(projection.zoom, pixelRatio);
   }
 
   addGridLine(start: Point, end: Point): void {

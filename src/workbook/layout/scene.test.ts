@@ -1,9 +1,12 @@
-import { applyEntry, parseRanges } from '@test/commands';
+import { buildXlsx } from '@test/buildXlsx';
+import { applyEntry, createInsertions, parseRanges } from '@test/commands';
 import { buildFrozenPaneXml, defineDenseSheet } from '@test/gridDefinitions';
 import { buildCellSheet, createScene, createSceneInput } from '@test/gridSheets';
-import { buildSheet } from '@test/workbooks';
+import { buildSheet, getSheetAt, loadWorkbook } from '@test/workbooks';
 
+import { insertPhotos } from '../commands/insertPhotos';
 import { resizeCells } from '../commands/resizeCells';
+import { getCellSource } from '../workbook';
 import { getOffset } from './axis';
 import { getTileFrame } from './layers';
 import { type Scene, type SceneInput, updateScene } from './scene';
@@ -55,7 +58,7 @@ describe('tiles', () => {
   it('defers the tiles beside the viewport while scrolling down', async () => {
     const scene = advanceScene(await createDenseScene(), {
       viewport: { x: 0, y: 1200, zoom: 1 },
-      scrollAxis: 'y',
+      velocity: { x: 0, y: 500 },
     });
     expect(new Set(listTiles(scene).map(({ bounds }) => bounds.x))).toEqual(new Set([0, 192]));
   });
@@ -79,6 +82,61 @@ describe('tiles', () => {
   it('keeps a tile smaller than the viewport at the highest zoom', async () => {
     const [frame] = listTiles(createScene(await buildSheet({}), { zoom: 3 })).map(getTileFrame);
     expect(frame).toEqual({ x: 0, y: 0, width: 192, height: 120 });
+  });
+});
+
+describe('flings', () => {
+  const viewport = { x: 0, y: 1200, zoom: 1 };
+  const listTileTops = (scene: Scene): number[] => listTiles(scene).map(({ bounds }) => bounds.y);
+
+  it('builds the tile at the leading edge first', async () => {
+    const changes = { viewport, velocity: { x: 0, y: 500 }, canCreateViews: isFirstTile };
+    expect(listTileTops(advanceScene(await createDenseScene(), changes))).toEqual([1680]);
+  });
+
+  it('builds no tile behind the viewport', async () => {
+    const scene = advanceScene(await createDenseScene(), { viewport, velocity: { x: 0, y: 500 } });
+    expect(Math.min(...listTileTops(scene))).toBe(1200);
+  });
+
+  it('reads no row that passes too fast to be read', async () => {
+    const scene = await createDenseScene();
+    const getRowCells = jest.spyOn(getCellSource(scene.layout.sheet), 'getRowCells');
+    advanceScene(scene, { viewport, velocity: { x: 0, y: 8000 } });
+    expect(getRowCells).not.toHaveBeenCalled();
+  });
+
+  it('parses at most maxRowCount rows in one update', async () => {
+    const input = createSceneInput(await buildSheet(defineDenseSheet(100, 12)));
+    const getRowCells = jest.spyOn(getCellSource(input.layout.sheet), 'getRowCells');
+    updateScene(undefined, { ...input, maxRowCount: 3 });
+    expect(new Set(getRowCells.mock.calls.flat())).toEqual(new Set([0, 1, 2]));
+  });
+
+  it('keeps the row headers during a fast sideways fling', async () => {
+    const changes = { viewport: { x: 3000, y: 0, zoom: 1 }, velocity: { x: 8000, y: 0 } };
+    const scene = advanceScene(await createDenseScene(), changes);
+    expect(scene.panes[0]?.tiledRows).toEqual({ top: 0, bottom: 840 });
+  });
+});
+
+describe('pictures', () => {
+  /** The second photo is mounted, but below the viewport. */
+  const createPhotoScene = async (): Promise<Scene> => {
+    const workbook = await loadWorkbook(await buildXlsx());
+    const sheet = getSheetAt(workbook);
+    const insertions = [...createInsertions('B4'), ...createInsertions('B35')];
+    const entry = insertPhotos(workbook, sheet, insertions, { size: { sizeMode: 'fill' } });
+    return createScene(applyEntry(sheet, entry));
+  };
+
+  it('loads only the visible picture', async () => {
+    expect((await createPhotoScene()).panes[0]?.loadableMedia).toHaveLength(1);
+  });
+
+  it('loads no picture during a fast fling', async () => {
+    const scene = advanceScene(await createPhotoScene(), { velocity: { x: 0, y: 2500 } });
+    expect(scene.panes[0]?.loadableMedia).toEqual([]);
   });
 });
 

@@ -2,16 +2,18 @@ import isEqual from 'lodash/isEqual';
 
 import { isShallowEqual } from '@/helpers/isShallowEqual';
 
-import type { Rectangle } from '../drawing';
-import { getCellSource } from '../workbook';
-import { getOffset } from './axis';
+import type { MediaReference, Rectangle } from '../drawing';
 import { computeGridMetrics, type GridFrame } from './gridMetrics';
 import { getPaneLayout, listPaneViews, type PaneView } from './panes';
+import { extendTiledRows, type RowSpan } from './placeholders';
 import { intersectRectangles } from './rectangle';
-import { measureRows, type SheetLayout } from './sheetAxes';
+import { measureMountedRows } from './rowMeasurement';
+import { isTooFastToLoadPictures, isTooFastToRead } from './scrollSpeed';
+import type { SheetLayout } from './sheetAxes';
 import { refreshTile } from './tile';
 import {
   listDetachedTexts,
+  listVisibleMedia,
   type TileCache,
   type TileRequest,
   updateTileCache,
@@ -26,8 +28,12 @@ export interface PaneScene extends PaneFlags {
   context: TileContext;
   /** The part of the sheet that the pane has mounted or is mounting. */
   mountedBounds: Rectangle;
+  /** The rows of `mountedBounds` that have had a tile. The others have only a placeholder. */
+  tiledRows: RowSpan;
   tiles: TileCache;
   detachedTexts: readonly PositionedText[];
+  /** The pictures that are worth extracting. */
+  loadableMedia: readonly MediaReference[];
 }
 
 export interface SceneGeometry {
@@ -46,15 +52,15 @@ export interface SceneInput extends Pick<TileContext, 'layout' | 'staleCells' | 
   frame: GridFrame;
   viewport: Viewport;
   isPinching: boolean;
-  scrollAxis: TileRequest['scrollAxis'];
+  velocity: TileRequest['velocity'];
+  /** How many rows this update may parse. */
+  maxRowCount: number;
   /** Asked before each new tile, with the number of views that this update has created. */
   canCreateViews: ViewBudget['canCreateViews'];
 }
 
 /** How far a transform may scale the views before they are laid out again. */
 const MAX_PINCH_SCALE = 1.3;
-/** In sheet px: more than the overscan and one tile. */
-const MEASURED_MARGIN = 320;
 
 const reuseIfEqual = <Value>(value: Value, previous: Value | undefined): Value =>
   previous !== undefined && isEqual(value, previous) ? previous : value;
@@ -73,20 +79,6 @@ const reuseIfSameTiles = (tiles: TileCache, previous: TileCache | undefined): Ti
 const chooseZoom = ({ viewport, isPinching }: SceneInput, previousZoom = viewport.zoom): number => {
   const scale = Math.max(viewport.zoom / previousZoom, previousZoom / viewport.zoom);
   return isPinching && scale < MAX_PINCH_SCALE ? previousZoom : viewport.zoom;
-};
-
-/** Makes the heights of the frozen and the mounted rows exact, without moving the first visible row. */
-const measureMountedRows = ({ layout, frame, viewport }: SceneInput): SheetLayout => {
-  const { frozenRowCount } = getCellSource(layout.sheet).view;
-  const fixedY = viewport.y;
-  const viewHeight = frame.size.height / viewport.zoom;
-  const top = layout.rows.origin;
-  const bottom = Math.min(getOffset(layout.rows, frozenRowCount), top + viewHeight);
-  return measureRows(measureRows(layout, { top, bottom, fixedY }), {
-    top: fixedY - MEASURED_MARGIN,
-    bottom: fixedY + viewHeight + MEASURED_MARGIN,
-    fixedY,
-  });
 };
 
 const createTileContext = (
@@ -108,23 +100,28 @@ const refreshTiles = (context: TileContext, previous: PaneScene | undefined): Ti
 
 const updatePane = (
   previous: PaneScene | undefined,
-  request: TileRequest,
+  request: TileRequest & { canLoadPictures: boolean },
   budget: ViewBudget,
 ): PaneScene => {
   const { context, view, zoom } = request;
   const tiles = updateTileCache(refreshTiles(context, previous), request, budget);
-  const mountedBounds = intersectRectangles(
-    alignToTiles(view.overscanBounds, zoom),
-    view.paneBounds,
-  );
+  const mountedBounds =
+    intersectRectangles(alignToTiles(view.overscanBounds, zoom), view.paneBounds) ??
+    view.overscanBounds;
+  const loadableMedia = request.canLoadPictures ? listVisibleMedia(tiles, request) : [];
   const pane = {
     key: view.key,
     hasFrozenRows: view.hasFrozenRows,
     hasFrozenColumns: view.hasFrozenColumns,
     context,
-    mountedBounds: reuseIfSameFields(mountedBounds ?? view.overscanBounds, previous?.mountedBounds),
+    mountedBounds: reuseIfSameFields(mountedBounds, previous?.mountedBounds),
+    tiledRows: reuseIfSameFields(
+      extendTiledRows(previous?.tiledRows, tiles, mountedBounds),
+      previous?.tiledRows,
+    ),
     tiles: reuseIfSameTiles(tiles, previous?.tiles),
     detachedTexts: reuseIfSameFields(listDetachedTexts(tiles, request), previous?.detachedTexts),
+    loadableMedia: reuseIfSameFields(loadableMedia, previous?.loadableMedia),
   };
   return reuseIfSameFields(pane, previous);
 };
@@ -135,13 +132,16 @@ export const updateScene = (
   input: SceneInput,
 ): { scene: Scene; isComplete: boolean; hasBlankArea: boolean } => {
   const zoom = chooseZoom(input, previous?.zoom);
-  const layout = measureMountedRows(input);
+  const measuredLayout = isTooFastToRead(input)
+    ? null
+    : measureMountedRows(input, input.maxRowCount);
+  const layout = measuredLayout ?? input.layout;
   const metrics = reuseIfEqual(
     computeGridMetrics(layout, input.frame, input.viewport),
     previous?.metrics,
   );
   const budget = {
-    canCreateViews: input.canCreateViews,
+    canCreateViews: measuredLayout ? input.canCreateViews : () => false,
     createdViewCount: 0,
     mountedViewCount: 0,
     hasDeferredTiles: false,
@@ -149,10 +149,15 @@ export const updateScene = (
   };
   // The frozen panes are small and drawn last, and take from the budget first.
   const views = listPaneViews(layout, metrics, clampViewport(input.viewport, metrics)).reverse();
+  const request = {
+    zoom,
+    velocity: input.velocity,
+    canLoadPictures: !isTooFastToLoadPictures(input),
+  };
   const panes = views.map((view) => {
     const previousPane = previous?.panes.find(({ key }) => key === view.key);
     const context = createTileContext({ ...input, layout }, view, previousPane?.context);
-    return updatePane(previousPane, { context, view, zoom, scrollAxis: input.scrollAxis }, budget);
+    return updatePane(previousPane, { ...request, context, view }, budget);
   });
   const scene = {
     layout,
@@ -162,7 +167,8 @@ export const updateScene = (
   };
   return {
     scene: reuseIfSameFields(scene, previous),
-    isComplete: !budget.hasDeferredTiles,
+    // What scrolling has postponed needs one more update at rest.
+    isComplete: !input.velocity && measuredLayout !== null && !budget.hasDeferredTiles,
     hasBlankArea: budget.hasBlankArea,
   };
 };

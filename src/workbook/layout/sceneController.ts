@@ -5,65 +5,74 @@ import type { GridView } from './hitTest';
 import { getRevealingViewport } from './reveal';
 import { type Scene, type SceneInput, updateScene } from './scene';
 import { getRangeBounds, measureRows, updateSheetLayout } from './sheetAxes';
+import { VelocityTracker } from './velocityTracker';
 import type { Viewport } from './viewport';
 
-type SceneState = Omit<SceneInput, 'scrollAxis' | 'canCreateViews'>;
+type FrameBudget = Pick<SceneInput, 'maxRowCount' | 'canCreateViews'>;
+type SceneState = Omit<SceneInput, 'velocity' | keyof FrameBudget>;
 
-/** A frame creates `minViewCount` views, and more up to `maxViewCount` if the device is fast. */
 interface FrameLimits {
-  minViewCount: number;
+  maxRowCount: number;
   maxViewCount: number;
+  /** For parsing rows and laying out tiles. Mounting and painting them takes about six times as long. */
+  layoutBudgetMs: number;
 }
 
 /** Enough for a whole screen of most sheets, so that one appears at once. */
-const FULL_SCREEN_LIMITS: FrameLimits = { minViewCount: 260, maxViewCount: 260 };
-const SCROLLING_FRAME_LIMITS: FrameLimits = { minViewCount: 12, maxViewCount: 160 };
-/** Mounting and painting tiles takes about five times as long as laying them out. */
-const LAYOUT_BUDGET_MS = 2;
-/** The grid counts as idle once the viewport has been unchanged for this long. */
-const IDLE_DELAY_MS = 80;
+const FULL_SCREEN_LIMITS: FrameLimits = { maxRowCount: 128, maxViewCount: 260, layoutBudgetMs: 16 };
+const SCROLLING_LIMITS: FrameLimits = { maxRowCount: 12, maxViewCount: 160, layoutBudgetMs: 1.5 };
 
+/** The first tile is always within the budget, so that a slow device also makes progress. */
 const startFrameBudget = ({
-  minViewCount,
+  maxRowCount,
   maxViewCount,
-}: FrameLimits): SceneInput['canCreateViews'] => {
-  const deadlineMs = performance.now() + LAYOUT_BUDGET_MS;
-  return (viewCount) => viewCount < (performance.now() < deadlineMs ? maxViewCount : minViewCount);
+  layoutBudgetMs,
+}: FrameLimits): FrameBudget => {
+  const deadlineMs = performance.now() + layoutBudgetMs;
+  const canCreateViews = (viewCount: number): boolean =>
+    viewCount === 0 || (viewCount < maxViewCount && performance.now() < deadlineMs);
+  return { maxRowCount, canCreateViews };
 };
+
+/** `isUrgent` is true for an edit or a resize, and false for what scrolling brings into view. */
+type SceneListener = (isUrgent: boolean) => void;
 
 /** Keeps a `Scene` up to date with its sheet and viewport, spreading new tiles over frames. */
 export class SceneController {
   private scene: Scene;
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Set<SceneListener>();
   private frameRequestId: number | null = null;
-  private viewportChangeMs = 0;
-  private scrollAxis: SceneInput['scrollAxis'] = null;
+  private readonly velocityTracker: VelocityTracker;
   private hasBlankArea = true;
+  private renderedScene: Scene | null = null;
 
   constructor(private state: SceneState) {
+    this.velocityTracker = new VelocityTracker(state.viewport, Date.now());
     this.scene = updateScene(undefined, {
       ...state,
-      scrollAxis: null,
-      canCreateViews: startFrameBudget(FULL_SCREEN_LIMITS),
+      velocity: null,
+      ...startFrameBudget(FULL_SCREEN_LIMITS),
     }).scene;
     this.state = { ...state, layout: this.scene.layout };
   }
 
   readonly getScene = (): Scene => this.scene;
 
-  readonly subscribe = (listener: () => void): (() => void) => {
+  readonly subscribe = (listener: SceneListener): (() => void) => {
     this.listeners.add(listener);
     this.requestUpdate();
     return () => this.listeners.delete(listener);
   };
 
   readonly setViewport = (viewport: Viewport, isPinching: boolean): void => {
-    const { x, y } = this.state.viewport;
-    this.scrollAxis = Math.abs(viewport.x - x) > Math.abs(viewport.y - y) ? 'x' : 'y';
     this.state = { ...this.state, viewport, isPinching };
-    this.viewportChangeMs = Date.now();
     this.requestUpdate();
   };
+
+  /** The next scene waits for this call, so that React never has more than one step to commit. */
+  markSceneRendered(scene: Scene): void {
+    this.renderedScene = scene;
+  }
 
   /** A gesture passes the `viewport` of its event, which can be newer than the last reported one. */
   getView(viewport = this.state.viewport): GridView {
@@ -71,7 +80,9 @@ export class SceneController {
   }
 
   setContent(sheet: Sheet, staleCells: SceneState['staleCells'], frame: GridFrame): void {
-    const layout = updateSheetLayout(this.state.layout, sheet, this.state.viewport);
+    const { state } = this;
+    const layout = updateSheetLayout(state.layout, sheet, state.viewport);
+    if (layout === state.layout && staleCells === state.staleCells && frame === state.frame) return;
     this.applyChanges({ layout, staleCells, frame });
   }
 
@@ -91,25 +102,27 @@ export class SceneController {
   private requestUpdate(): void {
     this.frameRequestId ??= requestAnimationFrame(() => {
       this.frameRequestId = null;
-      if (this.listeners.size > 0) this.applyChanges({});
+      if (this.listeners.size === 0) return;
+      if (this.renderedScene === this.scene) this.applyChanges();
+      else this.requestUpdate();
     });
   }
 
-  private applyChanges(changes: Partial<SceneState>): void {
-    const isIdle = Date.now() - this.viewportChangeMs > IDLE_DELAY_MS;
+  private applyChanges(changes?: Partial<SceneState>): void {
+    const velocity = this.velocityTracker.trackViewport(this.state.viewport, Date.now());
     // After a jump or a pinch nothing is moving, and filling the screen matters more than frame rate.
-    const limits = isIdle && this.hasBlankArea ? FULL_SCREEN_LIMITS : SCROLLING_FRAME_LIMITS;
+    const limits = !velocity && this.hasBlankArea ? FULL_SCREEN_LIMITS : SCROLLING_LIMITS;
     const state = { ...this.state, ...changes };
     const { scene, isComplete, hasBlankArea } = updateScene(this.scene, {
       ...state,
-      scrollAxis: isIdle ? null : this.scrollAxis,
-      canCreateViews: startFrameBudget(limits),
+      velocity,
+      ...startFrameBudget(limits),
     });
     this.hasBlankArea = hasBlankArea;
     this.state = { ...state, layout: scene.layout };
     if (!isComplete) this.requestUpdate();
     if (scene === this.scene) return;
     this.scene = scene;
-    this.listeners.forEach((listener) => listener());
+    this.listeners.forEach((listener) => listener(changes !== undefined));
   }
 }

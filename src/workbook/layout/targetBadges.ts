@@ -1,8 +1,10 @@
 import { memoizeByIdentity } from '@/helpers/memoizeByIdentity';
 
+import { isContentEmpty } from '../cell';
 import type { Rectangle } from '../drawing';
 import { countPhotoTargets, listPhotoTargets } from '../photoTargets';
-import { overlapsRange, type Range } from '../range';
+import { getFirstCell, overlapsRange, type Range } from '../range';
+import { getCell } from '../sheetCells';
 import type { Sheet } from '../workbook';
 import { intersectRectangles, type Projection, projectRectangle } from './rectangle';
 import type { PaneScene } from './scene';
@@ -22,6 +24,8 @@ const MAX_MOUNTED_BADGE_COUNT = 80;
 const MAX_BADGE_SIZE = 20;
 const MIN_BADGE_SIZE = 12;
 const MAX_BADGE_INSET = 8;
+/** In a lower cell, a badge would cover the text. */
+const MIN_FILLED_CELL_HEIGHT = 44;
 const DIGIT_WIDTH_RATIO = 0.4;
 
 const listNumberedTargets = memoizeByIdentity((sheet: Sheet, ranges: readonly Range[]): Range[] => {
@@ -44,12 +48,19 @@ export const listTargetBadges = (
   projection: Projection,
 ): TargetBadge[] => {
   const mountedRange = findRangeInBounds(layout, mountedBounds);
-  const badges: TargetBadge[] = [];
+  const mountedTargets: { number: number; target: Range; bounds: Rectangle }[] = [];
   listNumberedTargets(layout.sheet, ranges).forEach((target, index) => {
     if (!overlapsRange(target, mountedRange)) return;
     const bounds = getRangeBounds(layout, target);
-    const badge = createBadge(index + 1, projectRectangle(bounds, projection));
-    if (badge && intersectRectangles(bounds, mountedBounds)) badges.push(badge);
+    if (intersectRectangles(bounds, mountedBounds))
+      mountedTargets.push({ number: index + 1, target, bounds });
   });
-  return badges.length > MAX_MOUNTED_BADGE_COUNT ? [] : badges;
+  if (mountedTargets.length > MAX_MOUNTED_BADGE_COUNT) return [];
+  return mountedTargets.flatMap(({ number, target, bounds }) => {
+    const frame = projectRectangle(bounds, projection);
+    const hasRoom =
+      frame.height >= MIN_FILLED_CELL_HEIGHT ||
+      isContentEmpty(getCell(layout.sheet, getFirstCell(target)).content);
+    return hasRoom ? (createBadge(number, frame) ?? []) : [];
+  });
 };

@@ -1,8 +1,12 @@
 import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
+import type { MediaReference } from '../drawing';
+import { getPictures } from '../pictures';
+import { findDrawingsInBounds } from './drawingBounds';
 import type { PaneView } from './panes';
-import { intersectRectangles } from './rectangle';
+import { intersectRectangles, type Point } from './rectangle';
 import { buildTile, type Tile, type TileContent } from './tile';
 import { listTileAddresses, type TileAddress } from './tileGrid';
 import type { PositionedText, TileContext } from './tileTexts';
@@ -25,8 +29,8 @@ export interface TileRequest {
   context: TileContext;
   view: PaneView;
   zoom: number;
-  /** The axis that the sheet is mostly moving along, or null while it rests. */
-  scrollAxis: 'x' | 'y' | null;
+  /** In sheet px per second, or null while the sheet rests. */
+  velocity: Point | null;
 }
 
 /** Past this, only visible tiles are mounted. With headers and selection, it stays under 2,000 views. */
@@ -41,24 +45,32 @@ const countViews = ({ paths, texts }: TileContent): number =>
 const isVisible = ({ bounds }: TileAddress, view: PaneView): boolean =>
   intersectRectangles(bounds, view.visibleBounds) !== null;
 
-/** True for a tile that moving along `scrollAxis` cannot bring into view. */
-const isBesideScrollPath = ({ bounds }: TileAddress, { view, scrollAxis }: TileRequest): boolean =>
-  scrollAxis !== null &&
-  !intersectRectangles(
-    { ...bounds, [scrollAxis]: view.visibleBounds[scrollAxis] },
-    view.visibleBounds,
-  );
+/** True for a tile that is visible, or that the viewport is moving toward. */
+const isInScrollPath = ({ bounds }: TileAddress, view: PaneView, velocity: Point): boolean => {
+  const axis = Math.abs(velocity.x) > Math.abs(velocity.y) ? 'x' : 'y';
+  const visibleStart = view.visibleBounds[axis];
+  const isAhead = Math.sign(bounds[axis] - visibleStart) === Math.sign(velocity[axis]);
+  const reachedBounds = isAhead ? { ...bounds, [axis]: visibleStart } : bounds;
+  return intersectRectangles(reachedBounds, view.visibleBounds) !== null;
+};
+
+/** The tiles that will stay in view the longest come first. */
+const sortByRemainingTime = (addresses: TileAddress[], velocity: Point | null): TileAddress[] =>
+  velocity
+    ? sortBy(addresses, ({ bounds }) => -(bounds.x * velocity.x + bounds.y * velocity.y))
+    : addresses;
 
 const buildTileWithinBudget = (
-  request: TileRequest,
+  { context, view, velocity }: TileRequest,
   address: TileAddress,
   budget: ViewBudget,
 ): Tile | undefined => {
-  if (isBesideScrollPath(address, request) || !budget.canCreateViews(budget.createdViewCount)) {
+  const isNeeded = !velocity || isInScrollPath(address, view, velocity);
+  if (!isNeeded || !budget.canCreateViews(budget.createdViewCount)) {
     budget.hasDeferredTiles = true;
     return undefined;
   }
-  const tile = buildTile(request.context, address);
+  const tile = buildTile(context, address);
   budget.createdViewCount += countViews(tile.content);
   return tile;
 };
@@ -94,7 +106,7 @@ export const updateTileCache = (
     tiles.set(address.key, tile);
     budget.mountedViewCount += countViews(tile.content);
   };
-  visibleAddresses.forEach(addTile);
+  sortByRemainingTime(visibleAddresses, request.velocity).forEach(addTile);
   for (const address of overscanAddresses) {
     if (budget.mountedViewCount < MAX_TILE_VIEW_COUNT) addTile(address);
   }
@@ -116,3 +128,17 @@ export const listDetachedTexts = (
       .flatMap(({ incomingTexts }) => incomingTexts.filter(({ ownerKey }) => !cache.has(ownerKey))),
     ({ reference }) => reference,
   );
+
+/** The media of the floating and in-cell pictures that are on screen. */
+export const listVisibleMedia = (
+  cache: TileCache,
+  { context: { layout }, view: { visibleBounds } }: TileRequest,
+): MediaReference[] => [
+  ...findDrawingsInBounds(layout, getPictures(layout.sheet), visibleBounds).map(
+    ({ drawing }) => drawing.media,
+  ),
+  ...[...cache.values()]
+    .flatMap(({ cellPictures }) => cellPictures)
+    .filter(({ bounds }) => intersectRectangles(bounds, visibleBounds))
+    .map(({ media }) => media),
+];

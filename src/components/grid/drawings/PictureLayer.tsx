@@ -38,6 +38,7 @@ export const PictureLayer = ({ pane }: PictureLayerProps): ReactNode => {
         <PictureView
           key={formatCellReference(position)}
           media={media}
+          canLoad={pane.loadableMedia.includes(media)}
           {...position}
           {...projectRectangle(bounds, projection)}
         />
@@ -51,6 +52,7 @@ export const PictureLayer = ({ pane }: PictureLayerProps): ReactNode => {
             key={picture.id}
             picture={picture}
             media={picture.media}
+            canLoad={pane.loadableMedia.includes(picture.media)}
             {...getFirstCell(area)}
             {...projectRectangle(bounds, projection)}
           />

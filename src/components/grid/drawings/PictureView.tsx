@@ -56,18 +56,21 @@ interface PictureViewProps extends Rectangle, CellPosition {
   media: MediaReference;
   /** Absent for a picture that is its cell's value. */
   picture?: Picture;
+  /** While false, only a cached thumbnail is drawn. */
+  canLoad: boolean;
 }
 
 export const PictureView = memo(function PictureView({
   media,
   picture,
+  canLoad,
   row,
   column,
   ...frame
 }: PictureViewProps): ReactNode {
   const { isRightToLeft, pressTarget } = useGridContext();
   const isLarge = Math.max(frame.width, frame.height) > LARGE_PICTURE_SIDE;
-  const thumbnail = useThumbnailUri(media, isLarge ? LARGE_THUMBNAIL_SIDE : undefined);
+  const thumbnail = useThumbnailUri(media, isLarge ? LARGE_THUMBNAIL_SIDE : undefined, canLoad);
   const name = `Photo in ${formatCellReference({ row, column })}`;
   return (
     <View

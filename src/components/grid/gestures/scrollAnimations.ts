@@ -14,8 +14,8 @@ import type { ScrollValues } from '../useScrollValues';
 
 /** Gives about the distance of a native scroll view's fling. */
 const DECELERATION = 0.999;
-/** In screen px per second. A faster fling would outrun the mounting of tiles. */
-const MAX_FLING_SPEED = 5000;
+/** In screen px per second. This is the limit of an Android scroll view. */
+const MAX_FLING_SPEED = 8000;
 /** Longer than anyone holds a finger at an edge. */
 const EDGE_SCROLL_SECONDS = 600;
 /** These scrolls continue the user's own movement, so they also run when motion is reduced. */

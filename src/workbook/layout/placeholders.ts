@@ -1,0 +1,75 @@
+import range from 'lodash/range';
+
+import type { Rectangle } from '../drawing';
+import { type Axis, listTracks, type Track } from './axis';
+import { getBottom } from './rectangle';
+import type { TileCache } from './tileCache';
+
+/** In screen px. */
+export const BAND_HEIGHT = 320;
+
+/** The UI thread scrolls ahead of JavaScript. The fastest fling covers this in 100 ms. */
+const OVERSCAN_BAND_COUNT = 2;
+
+/** A horizontal strip of the sheet, whose row numbers or grid lines take one or two views. */
+export interface RowBand {
+  rows: Axis;
+  zoom: number;
+  index: number;
+}
+
+/** In sheet px. */
+export const getBandTop = ({ zoom, index }: RowBand): number => (index * BAND_HEIGHT) / zoom;
+
+export const listBandIndexes = (bounds: Rectangle, zoom: number): number[] =>
+  range(
+    Math.floor((bounds.y * zoom) / BAND_HEIGHT) - OVERSCAN_BAND_COUNT,
+    Math.ceil((getBottom(bounds) * zoom) / BAND_HEIGHT) + OVERSCAN_BAND_COUNT,
+  );
+
+/** The rows that start in `band`. */
+export const listBandRows = (band: RowBand): Track[] => {
+  const top = getBandTop(band);
+  const bottom = getBandTop({ ...band, index: band.index + 1 });
+  return listTracks(band.rows, top, bottom).filter(({ start }) => start >= top);
+};
+
+export interface RowRun {
+  start: number;
+  rowHeight: number;
+  rowNumbers: number[];
+}
+
+/** Joins adjacent `tracks` of the same height. */
+export const listRowRuns = (tracks: readonly Track[]): RowRun[] => {
+  const runs: RowRun[] = [];
+  for (const { index, start, end } of tracks) {
+    const run = runs.at(-1);
+    if (run?.rowHeight === end - start) run.rowNumbers.push(index + 1);
+    else runs.push({ start, rowHeight: end - start, rowNumbers: [index + 1] });
+  }
+  return runs;
+};
+
+/** In sheet px. It is empty when `bottom` is not after `top`. */
+export interface RowSpan {
+  top: number;
+  bottom: number;
+}
+
+/** The part of `mountedBounds` that spans `tiles` and what is left of `previousSpan`. */
+export const extendTiledRows = (
+  previousSpan: RowSpan | undefined,
+  tiles: TileCache,
+  mountedBounds: Rectangle,
+): RowSpan => {
+  const mountedBottom = getBottom(mountedBounds);
+  const isStillMounted =
+    previousSpan && previousSpan.top < mountedBottom && previousSpan.bottom > mountedBounds.y;
+  let { top, bottom } = isStillMounted ? previousSpan : { top: Infinity, bottom: -Infinity };
+  tiles.forEach(({ content: { bounds } }) => {
+    top = Math.min(top, bounds.y);
+    bottom = Math.max(bottom, getBottom(bounds));
+  });
+  return { top: Math.max(top, mountedBounds.y), bottom: Math.min(bottom, mountedBottom) };
+};
