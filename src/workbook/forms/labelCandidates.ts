@@ -5,6 +5,7 @@ import { getCellArea } from '../merges';
 import { type CellPosition, getFirstCell, type Range } from '../range';
 import { formatRangeReference } from '../reference';
 import { getCell } from '../sheetCells';
+import { getUsedRange } from '../usedRange';
 import type { Sheet } from '../workbook';
 import { getAreaStyle, getAreaText, hasSameFont, isSimilarStyle } from './areas';
 import type { LabelOffset } from './labelOffsets';
@@ -58,7 +59,9 @@ const readPeerTexts = (
 
 /** Each area with text around `targetRange`, with the first of `offsets` that reaches it. */
 const listTextAreas = (sheet: Sheet, targetRange: Range, offsets: LabelOffset[]) => {
+  const maxColumnOffset = getUsedRange(sheet).lastColumn - targetRange.firstColumn;
   const entries = offsets.flatMap((offset) => {
+    if (offset.columnOffset > maxColumnOffset) return [];
     const textArea = findTextArea(sheet, targetRange, offset);
     return textArea ? { offset, textArea } : [];
   });

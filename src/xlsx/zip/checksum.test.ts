@@ -1,12 +1,19 @@
 import { crc32 } from 'node:zlib';
 
-import { computeChecksum } from './checksum';
+import { updateChecksum } from './checksum';
 
-it('gives the standard check value', async () => {
-  expect(await computeChecksum(new TextEncoder().encode('123456789'))).toBe(0xcbf43926);
+const CHECK_INPUT = new TextEncoder().encode('123456789');
+
+it('gives the standard check value', () => {
+  expect(updateChecksum(0, CHECK_INPUT)).toBe(0xcbf43926);
 });
 
-it.each([0, 3, 262_144, 262_145, 600_000])('agrees with zlib on %i bytes', async (length) => {
+it('continues from the checksum of earlier bytes, at an unaligned offset', () => {
+  const checksum = updateChecksum(0, CHECK_INPUT.subarray(0, 3));
+  expect(updateChecksum(checksum, CHECK_INPUT.subarray(3))).toBe(0xcbf43926);
+});
+
+it.each([0, 3, 262_144, 262_145, 600_000])('agrees with zlib on %i bytes', (length) => {
   const bytes = Uint8Array.from({ length }, (_, index) => index % 251);
-  expect(await computeChecksum(bytes)).toBe(crc32(bytes));
+  expect(updateChecksum(0, bytes)).toBe(crc32(bytes));
 });

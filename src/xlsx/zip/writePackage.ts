@@ -3,6 +3,7 @@ import sumBy from 'lodash/sumBy';
 
 import type { TaskOptions } from '@/helpers/task';
 
+import { updateChecksum } from './checksum';
 import { ChunkWriter, concatenateBytes } from './chunks';
 import { consumeStream, loadEntries, type ZipEntry, type ZipStream } from './entries';
 import type { ZipPackage } from './zipPackage';
@@ -40,6 +41,9 @@ interface PendingRead {
   part: StoredPart;
   resolve: (bytes: Uint8Array) => void;
 }
+
+// `patches/` adds this hook. The checksum of new photos is most of the time of saving a form.
+Object.assign(JSZip.external, { crc32: updateChecksum });
 
 /** For progress: deflating a byte takes about as long as writing this many. */
 const DEFLATE_COST = 50;

@@ -10,7 +10,7 @@ import {
 
 import { getPartKey, normalizePartPath } from '../partPaths';
 import { parseXmlDocument, type XmlElement } from '../xml/tree';
-import { computeChecksum } from './checksum';
+import { updateChecksum } from './checksum';
 import { consumeStream, loadEntries, readFirstChunk, type ZipEntry } from './entries';
 
 const checkPartSize = (path: string, sizeBytes: number): void => {
@@ -25,18 +25,20 @@ const inflateEntry = async (
   checkPartSize(zipObject.name, uncompressedSize);
   const bytes = new Uint8Array(uncompressedSize);
   let inflatedSize = 0;
+  let actualChecksum = 0;
   const appendChunk = (chunk: Uint8Array, { percent }: { percent: number }): void => {
     inflatedSize += chunk.length;
     onProgress?.(percent / 100);
     if (inflatedSize <= uncompressedSize) {
       bytes.set(chunk, inflatedSize - chunk.length);
+      actualChecksum = updateChecksum(actualChecksum, chunk);
     } else {
       // The declared size is false, so jszip fails at the end. Extrapolating stops a zip bomb early.
       checkPartSize(zipObject.name, (inflatedSize * 100) / percent);
     }
   };
   await consumeStream(zipObject.internalStream('uint8array'), appendChunk, signal);
-  if ((await computeChecksum(bytes, signal)) !== checksum) {
+  if (actualChecksum !== checksum) {
     throw new UnsupportedFileError(`part ${zipObject.name} does not match its CRC-32`);
   }
   return bytes;
