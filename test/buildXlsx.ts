@@ -19,8 +19,7 @@ export interface RelationshipDefinition {
 
 type PlainValue = string | number;
 
-export type CellDefinition =
-  PlainValue | { value?: PlainValue; formula?: string; styleIndex?: number };
+type CellDefinition = PlainValue | { value?: PlainValue; formula?: string; styleIndex?: number };
 
 export interface SheetDefinition {
   name?: string;
