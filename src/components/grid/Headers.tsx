@@ -7,7 +7,6 @@ import { useSelectionStore } from '@/stores/selection.store';
 import { colors } from '@/theme/tokens';
 import { listColumnHeaders, listRowHeaders } from '@/workbook/layout/headers';
 import { getLayerProjection } from '@/workbook/layout/layers';
-import { listBandIndexes } from '@/workbook/layout/placeholders';
 import type { PaneScene, Scene } from '@/workbook/layout/scene';
 
 import { gridStyles } from './gridStyles';
@@ -29,11 +28,11 @@ interface HeaderProps {
 /** A header does not change with the tiles, nor with scrolling across its axis. */
 const listDependencies = ({ axis, pane, zoom, thickness }: HeaderProps): unknown[] => {
   const { rows, columns } = pane.context.layout;
-  const { x, y, width, height } = pane.mountedBounds;
+  const { x, y, width } = pane.mountedBounds;
   return [
     zoom,
     thickness,
-    ...(axis === 'x' ? [columns, x, width] : [rows, y, height, pane.tiledRows]),
+    ...(axis === 'x' ? [columns, x, width] : [rows, y, pane.tiledRows, pane.bandIndexes]),
   ];
 };
 
@@ -50,7 +49,7 @@ const Header = memo(function Header({ axis, pane, zoom, thickness }: HeaderProps
     <PaneClip pane={pane} style={{ backgroundColor: colors.gridHeader, ...sizeLimit }}>
       <SheetLayer pane={pane} projection={projection} axis={axis}>
         {axis === 'y' &&
-          listBandIndexes(pane.mountedBounds, zoom).map((index) => (
+          pane.bandIndexes.map((index) => (
             <RowNumberBand
               key={index}
               rows={pane.context.layout.rows}

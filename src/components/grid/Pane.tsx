@@ -38,6 +38,9 @@ const Overlays = memo(function Overlays({ pane, zoom }: PaneProps): ReactNode {
   );
 }, areOverlayPropsEqual);
 
+const arePlaceholderPropsEqual = (previous: PaneProps, next: PaneProps): boolean =>
+  areOverlayPropsEqual(previous, next) && previous.pane.bandIndexes === next.pane.bandIndexes;
+
 const Placeholder = memo(function Placeholder({ pane, zoom }: PaneProps): ReactNode {
   if (!getCellSource(pane.context.layout.sheet).view.showGridLines) return null;
   const projection = getLayerProjection(pane.mountedBounds, zoom);
@@ -46,7 +49,7 @@ const Placeholder = memo(function Placeholder({ pane, zoom }: PaneProps): ReactN
       <PlaceholderLines pane={pane} projection={projection} />
     </SheetLayer>
   );
-}, areOverlayPropsEqual);
+}, arePlaceholderPropsEqual);
 
 /** The scrolling part of the sheet, or one of its frozen parts. */
 export const Pane = memo(function Pane({ pane, zoom }: PaneProps): ReactNode {

@@ -1,7 +1,8 @@
-import { memo, type ReactNode } from 'react';
+import { type ComponentType, memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { isShallowEqual } from '@/helpers/isShallowEqual';
 import { colors } from '@/theme/tokens';
 import { getTileFrame, groupTilesByLayer } from '@/workbook/layout/layers';
 import type { PaneScene } from '@/workbook/layout/scene';
@@ -72,19 +73,32 @@ const TileTexts = memo(function TileTexts({ tile }: TileProps): ReactNode {
   );
 });
 
+interface TileRowProps {
+  tiles: TileContent[];
+  TileView: ComponentType<TileProps>;
+}
+
+/** Lets React skip a whole row of tiles at once. */
+const TileRow = memo(
+  function TileRow({ tiles, TileView }: TileRowProps): ReactNode {
+    return tiles.map((tile) => <TileView key={tile.key} tile={tile} />);
+  },
+  (previous, next) => isShallowEqual(previous.tiles, next.tiles),
+);
+
 interface TileLayersProps {
   pane: PaneScene;
 }
 
 /** All shapes come before all texts, because a text can overflow into the next tile. */
 export const TileLayers = ({ pane }: TileLayersProps): ReactNode =>
-  groupTilesByLayer(pane.tiles).map(({ key, projection, tiles }) => (
+  groupTilesByLayer(pane.tiles).map(({ key, projection, tilesByTop }) => (
     <SheetLayer key={key} pane={pane} projection={projection}>
-      {tiles.map((tile) => (
-        <TileShapes key={tile.key} tile={tile} />
+      {[...tilesByTop].map(([top, tiles]) => (
+        <TileRow key={top} tiles={tiles} TileView={TileShapes} />
       ))}
-      {tiles.map((tile) => (
-        <TileTexts key={tile.key} tile={tile} />
+      {[...tilesByTop].map(([top, tiles]) => (
+        <TileRow key={top} tiles={tiles} TileView={TileTexts} />
       ))}
     </SheetLayer>
   ));

@@ -32,23 +32,34 @@ export const getTileFrame = ({ bounds, zoom }: TileContent): Rectangle => {
 interface TileLayer {
   key: string;
   projection: Projection;
-  tiles: TileContent[];
+  /** In row-major order, which spares React from moving views and is what a screen reader follows. */
+  tilesByTop: Map<number, TileContent[]>;
 }
 
 const compareTiles = (first: TileContent, second: TileContent): number =>
   first.bounds.y - second.bounds.y || first.bounds.x - second.bounds.x;
 
+const groupTilesByTop = (tiles: TileContent[]): TileLayer['tilesByTop'] => {
+  const tilesByTop = new Map<number, TileContent[]>();
+  for (const tile of tiles.sort(compareTiles)) {
+    tilesByTop.set(tile.bounds.y, [...(tilesByTop.get(tile.bounds.y) ?? []), tile]);
+  }
+  return tilesByTop;
+};
+
 /** The layers keep the order of `cache`, in which the tiles of earlier zooms come first. */
 export const groupTilesByLayer = (cache: TileCache): TileLayer[] => {
-  const layers = new Map<string, TileLayer>();
+  const layers = new Map<string, { projection: Projection; tiles: TileContent[] }>();
   cache.forEach(({ content }) => {
     const projection = getLayerProjection(content.bounds, content.zoom);
     const key = getLayerKey(projection);
-    const layer = layers.get(key) ?? { key, projection, tiles: [] };
+    const layer = layers.get(key) ?? { projection, tiles: [] };
     layer.tiles.push(content);
     layers.set(key, layer);
   });
-  // A stable order spares React from moving views, and is the order that a screen reader follows.
-  layers.forEach(({ tiles }) => tiles.sort(compareTiles));
-  return [...layers.values()];
+  return [...layers].map(([key, { projection, tiles }]) => ({
+    key,
+    projection,
+    tilesByTop: groupTilesByTop(tiles),
+  }));
 };

@@ -1,5 +1,5 @@
 import { createAxis, listTracks } from './axis';
-import { listBandRows, listRowRuns } from './placeholders';
+import { listBandIndexes, listBandRows, listRowRuns } from './placeholders';
 
 const createRows = (sizesByIndex: Record<number, number>) =>
   createAxis({
@@ -23,4 +23,9 @@ it('leaves the number of a hidden row out of its run', () => {
 
 it('gives a row that spans two bands to the first only', () => {
   expect(listBandRows({ rows: createRows({ 0: 400 }), zoom: 1, index: 1 })[0]?.index).toBe(1);
+});
+
+it('adds bands in the direction of a fling', () => {
+  const bounds = { x: 0, y: 3200, width: 400, height: 320 };
+  expect(listBandIndexes(bounds, 1, 2560)).toEqual([9, 10, 11, 12, 13, 14, 15]);
 });

@@ -8,8 +8,8 @@ import type { TileCache } from './tileCache';
 /** In screen px. */
 export const BAND_HEIGHT = 320;
 
-/** The UI thread scrolls ahead of JavaScript. The fastest fling covers this in 100 ms. */
-const OVERSCAN_BAND_COUNT = 2;
+/** The UI thread keeps scrolling while React renders. The fastest fling covers this in 200 ms. */
+const LEADING_BAND_COUNT = 5;
 
 /** A horizontal strip of the sheet, whose row numbers or grid lines take one or two views. */
 export interface RowBand {
@@ -21,10 +21,11 @@ export interface RowBand {
 /** In sheet px. */
 export const getBandTop = ({ zoom, index }: RowBand): number => (index * BAND_HEIGHT) / zoom;
 
-export const listBandIndexes = (bounds: Rectangle, zoom: number): number[] =>
+/** Covers `bounds` with a margin, which is wider in the direction of `velocityY`. */
+export const listBandIndexes = (bounds: Rectangle, zoom: number, velocityY = 0): number[] =>
   range(
-    Math.floor((bounds.y * zoom) / BAND_HEIGHT) - OVERSCAN_BAND_COUNT,
-    Math.ceil((getBottom(bounds) * zoom) / BAND_HEIGHT) + OVERSCAN_BAND_COUNT,
+    Math.floor((bounds.y * zoom) / BAND_HEIGHT) - (velocityY < 0 ? LEADING_BAND_COUNT : 1),
+    Math.ceil((getBottom(bounds) * zoom) / BAND_HEIGHT) + (velocityY > 0 ? LEADING_BAND_COUNT : 1),
   );
 
 /** The rows that start in `band`. */

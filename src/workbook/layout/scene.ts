@@ -5,7 +5,7 @@ import { isShallowEqual } from '@/helpers/isShallowEqual';
 import type { MediaReference, Rectangle } from '../drawing';
 import { computeGridMetrics, type GridFrame } from './gridMetrics';
 import { getPaneLayout, listPaneViews, type PaneView } from './panes';
-import { extendTiledRows, type RowSpan } from './placeholders';
+import { extendTiledRows, listBandIndexes, type RowSpan } from './placeholders';
 import { intersectRectangles } from './rectangle';
 import { measureMountedRows } from './rowMeasurement';
 import { isTooFastToLoadPictures, isTooFastToRead } from './scrollSpeed';
@@ -30,6 +30,8 @@ export interface PaneScene extends PaneFlags {
   mountedBounds: Rectangle;
   /** The rows of `mountedBounds` that have had a tile. The others have only a placeholder. */
   tiledRows: RowSpan;
+  /** The placeholder bands to draw. */
+  bandIndexes: readonly number[];
   tiles: TileCache;
   detachedTexts: readonly PositionedText[];
   /** The pictures that are worth extracting. */
@@ -108,6 +110,11 @@ const updatePane = (
   const mountedBounds =
     intersectRectangles(alignToTiles(view.overscanBounds, zoom), view.paneBounds) ??
     view.overscanBounds;
+  const bandIndexes = listBandIndexes(
+    mountedBounds,
+    zoom,
+    view.hasFrozenRows ? 0 : request.velocity?.y,
+  );
   const loadableMedia = request.canLoadPictures ? listVisibleMedia(tiles, request) : [];
   const pane = {
     key: view.key,
@@ -119,6 +126,7 @@ const updatePane = (
       extendTiledRows(previous?.tiledRows, tiles, mountedBounds),
       previous?.tiledRows,
     ),
+    bandIndexes: reuseIfSameFields(bandIndexes, previous?.bandIndexes),
     tiles: reuseIfSameTiles(tiles, previous?.tiles),
     detachedTexts: reuseIfSameFields(listDetachedTexts(tiles, request), previous?.detachedTexts),
     loadableMedia: reuseIfSameFields(loadableMedia, previous?.loadableMedia),

@@ -8,7 +8,6 @@ import { getThinLineWidth, PathBuilder } from '@/workbook/layout/pathBuilder';
 import {
   BAND_HEIGHT,
   getBandTop,
-  listBandIndexes,
   listBandRows,
   type RowBand,
 } from '@/workbook/layout/placeholders';
@@ -82,13 +81,17 @@ const ColumnLines = memo(function ColumnLines({
 
 /** Grid lines that need no row to be parsed. They show wherever no tile covers them. */
 export const PlaceholderLines = ({ pane, projection }: OverlayProps): ReactNode => {
-  const { mountedBounds } = pane;
+  const { mountedBounds, bandIndexes } = pane;
   const { rows, columns } = pane.context.layout;
   const { zoom } = projection;
-  const frame = projectRectangle(mountedBounds, projection);
+  const top = getBandTop({ rows, zoom, index: bandIndexes[0] ?? 0 });
+  const frame = {
+    ...projectRectangle({ ...mountedBounds, y: top }, projection),
+    height: bandIndexes.length * BAND_HEIGHT,
+  };
   return (
     <>
-      {listBandIndexes(mountedBounds, zoom).map((index) => (
+      {bandIndexes.map((index) => (
         <RowLines
           key={index}
           rows={rows}
