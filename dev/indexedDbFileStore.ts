@@ -1,23 +1,39 @@
 import { createStore, del, get, keys, promisifyRequest, set, update } from 'idb-keyval';
+import range from 'lodash/range';
 
 import type { FileStore } from './fileStore';
 
+/** A phone copies and hashes files on a background thread. Here, chunks keep each task short. */
 const CHUNK_BYTES = 2 ** 20;
 
 const createBlob = (bytes: Uint8Array): Blob => new Blob([bytes as Uint8Array<ArrayBuffer>]);
 
-const readBlob = async (blob: Blob | Response): Promise<Uint8Array> =>
-  new Uint8Array(await blob.arrayBuffer());
+const listChunks = (bytes: Uint8Array): Uint8Array[] =>
+  range(0, bytes.length, CHUNK_BYTES).map((offset) => bytes.subarray(offset, offset + CHUNK_BYTES));
+
+const createBlobs = async (bytes: Uint8Array): Promise<Blob[]> => {
+  const blobs: Blob[] = [];
+  for (const chunk of listChunks(bytes)) {
+    if (blobs.length > 0) await new Promise((resolve) => setTimeout(resolve));
+    blobs.push(createBlob(chunk));
+  }
+  return blobs;
+};
+
+const readBlob = async (blob: Blob): Promise<Uint8Array> => {
+  const bytes = new Uint8Array(blob.size);
+  for (const offset of range(0, blob.size, CHUNK_BYTES)) {
+    bytes.set(new Uint8Array(await blob.slice(offset, offset + CHUNK_BYTES).arrayBuffer()), offset);
+  }
+  return bytes;
+};
 
 const computeDigest = async (bytes: Uint8Array): Promise<Uint8Array> =>
   new Uint8Array(await crypto.subtle.digest('SHA-1', bytes as Uint8Array<ArrayBuffer>));
 
-/** A phone hashes on a background thread. Here `digest` copies its input first, so it gets chunks. */
 const computeHash = async (bytes: Uint8Array): Promise<string> => {
   const chunkDigests: number[] = [];
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-    chunkDigests.push(...(await computeDigest(bytes.subarray(offset, offset + CHUNK_BYTES))));
-  }
+  for (const chunk of listChunks(bytes)) chunkDigests.push(...(await computeDigest(chunk)));
   const digest = await computeDigest(new Uint8Array(chunkDigests));
   return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
 };
@@ -36,7 +52,7 @@ export const createIndexedDbFileStore = (): FileStore => {
       const blob = await findBlob(key);
       return blob && readBlob(blob);
     },
-    writeFile: (key, bytes) => set(key, [createBlob(bytes)], database),
+    writeFile: async (key, bytes) => set(key, await createBlobs(bytes), database),
     appendFile: (key, bytes) =>
       update<Blob[]>(key, (chunks = []) => [...chunks, createBlob(bytes)], database),
     moveFile: (sourceKey, destinationKey) =>
@@ -56,7 +72,7 @@ export const createIndexedDbFileStore = (): FileStore => {
       if (!blob) throw new Error(`file ${key} does not exist`);
       return URL.createObjectURL(blob);
     },
-    readUri: async (uri) => readBlob(await fetch(uri)),
+    readUri: async (uri) => readBlob(await (await fetch(uri)).blob()),
     computeHash,
   };
 };

@@ -1,3 +1,6 @@
+// Layouts load at start-up and screens on first use, where this one would stall the first opening.
+import '@/screens/WorkbookScreen';
+
 export { WorkbookLayout as default } from '@/screens/WorkbookLayout';
 export { ErrorScreen as ErrorBoundary } from '@/screens/ErrorScreen';
 
