@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import { createJpeg } from '@test/createJpeg';
 
+import { SIZE_MODE_LABELS } from '@/components/photos/photoSizeInput';
+
 import { captureState } from '../support/captureState';
 import { injectFaults } from '../support/faults';
 import { tapCell } from '../support/grid';
@@ -50,6 +52,12 @@ test('photo source', async ({ page }) => {
   await captureState(page, 'photo-source');
 });
 
+test('photo source for a cell with text', async ({ page }) => {
+  await openPhotoSource(page, 'A2');
+  await getControl(page, 'Camera').waitFor();
+  await captureState(page, 'photo-source-covered-text');
+});
+
 for (const [camera, expectedText] of [
   ['starting', 'Starting the camera…'],
   ['denied', 'Camera access is off'],
@@ -92,19 +100,16 @@ test('camera closing with shots taken', async ({ page }) => {
   await captureState(page, 'camera-closing');
 });
 
-for (const [label, stateName] of [
-  ['Fill cell', 'fill'],
-  ['Keep ratio', 'ratio'],
-  ['Original', 'original'],
-  ['Custom', 'custom'],
-]) {
-  test(`preview ${label}`, async ({ page }) => {
-    await openPreview(page, 'B4:B6', 3);
-    await getControl(page, 'Show B5').tap();
-    await page.getByRole('radio', { name: label }).tap();
-    await captureState(page, `preview-${stateName}`);
-  });
-}
+test('preview size modes and swap', async ({ page }) => {
+  await openPreview(page, 'B4:B6', 3);
+  await getControl(page, 'Show B5').tap();
+  for (const [sizeMode, label] of Object.entries(SIZE_MODE_LABELS)) {
+    await getControl(page, label, 'radio').tap();
+    await captureState(page, `preview-${sizeMode}`);
+  }
+  await getControl(page, 'Swap photos', 'switch').tap();
+  await captureState(page, 'preview-swap');
+});
 
 test('preview invalid custom size', async ({ page }) => {
   await openPreview(page, 'B4:B5', 2);

@@ -1,4 +1,5 @@
 import { createJpeg } from '@test/createJpeg';
+import { readFixture } from '@test/fixtures';
 import {
   changeAppState,
   confirmPreview,
@@ -6,8 +7,9 @@ import {
   pickIntoPreview,
   renderPhotoSource,
 } from '@test/photoScreens';
-import { pressControl } from '@test/renderApp';
+import { pressControl, renderWorkbook } from '@test/renderApp';
 import { createTestDevice, type TestDevice } from '@test/testDevice';
+import { selectCells } from '@test/workbookScreen';
 import { screen } from 'expo-router/testing-library';
 
 const renderDeniedCamera = async (): Promise<TestDevice> => {
@@ -23,6 +25,21 @@ const renderDeniedCamera = async (): Promise<TestDevice> => {
 it('names the cells that the photos will go into', async () => {
   await renderPhotoSource('B2:B4');
   expect(screen.getByText('Up to 3 photos, into B2, B3 and B4')).toBeOnTheScreen();
+});
+
+it('warns that a photo will cover the text of a small cell', async () => {
+  await renderWorkbook(readFixture('asset_register.xlsx'));
+  await selectCells('A4');
+  await pressControl('Insert Photo');
+  expect(await screen.findByText('A photo will cover the text in A4')).toBeOnTheScreen();
+});
+
+it('does not warn of the placeholder text in a photo box', async () => {
+  await renderWorkbook(readFixture('inspection_form.xlsx'));
+  await selectCells('A3');
+  await pressControl('Insert Photo');
+  await screen.findByText('One photo, into A3');
+  expect(screen.queryByRole('alert')).toBeNull();
 });
 
 it('acceptance check 12: Gallery still inserts photos when the camera is denied', async () => {

@@ -9,6 +9,7 @@ import { BottomSheetScreen } from '@/components/BottomSheetScreen';
 import { CameraDeniedNotice } from '@/components/camera/CameraDeniedNotice';
 import { useCameraPermission } from '@/components/camera/useCameraPermission';
 import { Heading } from '@/components/Heading';
+import { CoveredTextWarning } from '@/components/photos/CoveredTextWarning';
 import { SourceCard } from '@/components/photos/SourceCard';
 import { STEP_ROUTES } from '@/components/photos/stepRoutes';
 import { useServices } from '@/components/ServicesContext';
@@ -50,6 +51,7 @@ export const PhotoSourceScreen = (): ReactNode => {
         title={queue?.replacedPictureId ? 'Replace photo' : 'Insert photos'}
         subtitle={queue ? describeTargets(queue) : undefined}
       />
+      {queue && !queue.replacedPictureId && <CoveredTextWarning queue={queue} />}
       <View className="flex-row gap-3">
         <SourceCard
           icon={isDenied ? 'camera-off-outline' : 'camera-outline'}
