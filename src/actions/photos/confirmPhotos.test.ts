@@ -11,10 +11,12 @@ import {
   waitForProcessing,
 } from '@test/photoSession';
 import type { TestDevice } from '@test/testDevice';
+import { parseRange } from '@test/workbooks';
 
 import { getPhotoQueue } from '@/stores/photoQueue.store';
 import { useSelectionStore } from '@/stores/selection.store';
 import { useSettingsStore } from '@/stores/settings.store';
+import { useViewportStore } from '@/stores/viewport.store';
 import { getSession } from '@/stores/workbook.store';
 import { formatRangeReference } from '@/workbook/reference';
 
@@ -53,6 +55,19 @@ it('remembers the size for the next batch', async () => {
   const { services } = await queuePhotos('B2', createJpeg(40));
   await confirmPhotos(services, { size: { sizeMode: 'fill' } });
   expect(useSettingsStore.getState().lastPhotoSize).toEqual({ sizeMode: 'fill' });
+});
+
+it('leaves the remaining cells empty when there are fewer photos than cells', async () => {
+  const device = await queuePhotos('B2:B4', createJpeg(40));
+  await confirmKeepRatio(device);
+  expect(await listSavedPhotos(device)).toMatchObject([{ reference: 'B2' }]);
+});
+
+it('scrolls to a cell that it has enlarged', async () => {
+  const { services } = await queuePhotos('D9', createJpeg(40));
+  const enlargedCellSize = { width: 200, height: 150 };
+  await confirmPhotos(services, { size: { sizeMode: 'ratio' }, enlargedCellSize });
+  expect(useViewportStore.getState().revealRequest?.range).toEqual(parseRange('D9'));
 });
 
 it('leaves the targets without a photo selected', async () => {

@@ -5,6 +5,7 @@ import { getPhotoQueue, usePhotoQueueStore } from '@/stores/photoQueue.store';
 import type { PhotoQueue } from '@/stores/photoQueueEvents';
 import { useSelectionStore } from '@/stores/selection.store';
 import { useSettingsStore } from '@/stores/settings.store';
+import { useViewportStore } from '@/stores/viewport.store';
 import { replacePictureMedia } from '@/workbook/commands/editPicture';
 import {
   type InsertOptions,
@@ -70,12 +71,18 @@ const selectEmptyTargets = (queue: PhotoQueue): void => {
   if (emptyRanges.length > 0) selectRanges(emptyRanges);
 };
 
+const revealFirstPhoto = (queue: PhotoQueue): void => {
+  const [range] = listFilledTargets(queue);
+  if (range) useViewportStore.getState().requestReveal(queue.sheetId, range);
+};
+
 const insertQueuedPhotos = async (services: Services, options: InsertOptions): Promise<boolean> => {
   const queue = (await preparePhotos(services)) && getPhotoQueue();
   if (!queue || !(await confirmReplacement(queue))) return false;
   if (!(await runInsertCommand(services, queue, options))) return false;
   useSettingsStore.getState().setLastPhotoSize(options.size);
   selectEmptyTargets(queue);
+  if (options.enlargedCellSize) revealFirstPhoto(queue);
   await closePhotoQueue(services);
   return true;
 };
