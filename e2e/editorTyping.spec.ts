@@ -45,6 +45,15 @@ test('a second tap starts typing, and a tap elsewhere commits it', async ({ page
   await expect(page.getByLabel('A5, Feed hopper 2')).toBeVisible();
 });
 
+test("typing replaces a cell's number instead of appending to it", async ({ page }) => {
+  await selectCells(page, 'F5');
+  await tapCell(page, 'F5');
+  await getControl(page, 'Confirm typing').tap({ trial: true });
+  await page.keyboard.type('45');
+
+  await expect(page.getByLabel('Cell content')).toHaveValue('45');
+});
+
 test('typing over a formula starts after the confirmation', async ({ page }) => {
   await getControl(page, 'Summary', 'tab').tap();
   await selectCells(page, 'B7');

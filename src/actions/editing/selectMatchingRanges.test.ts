@@ -39,4 +39,13 @@ describe('selectMatchingRanges', () => {
     await selectMatchingRanges();
     expect(getToastMessage()).toMatch(/^No other empty cell is like this one/);
   });
+
+  it('dismisses that message after a search that finds matches', async () => {
+    await openTestSession(readFixture('daily_report.xlsx'));
+    selectReferences('A1');
+    await selectMatchingRanges();
+    selectReferences('A10');
+    await selectMatchingRanges();
+    expect(getToastMessage()).toBeUndefined();
+  });
 });

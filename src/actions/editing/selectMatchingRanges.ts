@@ -1,5 +1,5 @@
 import { useSelectionStore } from '@/stores/selection.store';
-import { showToast } from '@/stores/toast.store';
+import { dismissToast, showToast } from '@/stores/toast.store';
 import { getActiveSheet } from '@/stores/workbook.store';
 import { findMatchingRanges } from '@/workbook/forms/findMatchingRanges';
 import { listPhotoTargets } from '@/workbook/photoTargets';
@@ -18,6 +18,7 @@ export const selectMatchingRanges = async (): Promise<void> => {
   if (matchingRanges.every((range) => isSameRange(range, targetRange))) {
     showToast('No other empty cell is like this one. Use Add cells to pick more.');
   } else {
+    dismissToast();
     selectAndReveal(matchingRanges);
   }
 };

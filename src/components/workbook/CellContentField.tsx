@@ -4,6 +4,7 @@ import { beginCellInput } from '@/actions/editing/cellInput';
 import { useEditorStore } from '@/stores/editor.store';
 import { useSelectionStore } from '@/stores/selection.store';
 import { useSession } from '@/stores/workbook.store';
+import { getCell } from '@/workbook/sheetCells';
 import type { Sheet } from '@/workbook/workbook';
 
 import { useServices } from '../ServicesContext';
@@ -28,6 +29,8 @@ export const CellContentField = ({ sheet }: CellContentFieldProps): ReactNode =>
   const setInputText = useEditorStore((state) => state.setInputText);
   const inputRef = useInputFocus(cellInput);
   const typingLineCount = useIsLandscape() ? 2 : 4;
+  // A number or a date is usually replaced, and text is usually continued.
+  const isNumeric = position !== null && typeof getCell(sheet, position).content.value === 'number';
 
   const getStoredText = (): string =>
     position ? getCellBarText(workbook, sheet, position, services.locale.getLocale()) : '';
@@ -42,6 +45,7 @@ export const CellContentField = ({ sheet }: CellContentFieldProps): ReactNode =>
       editable={hasSelection}
       maxLineCount={cellInput ? typingLineCount : 1}
       placeholder={placeholder}
+      selectTextOnFocus={isNumeric}
       value={cellInput?.text ?? getStoredText()}
       onFocus={() => void handleFocus()}
       onChangeText={setInputText}

@@ -5,6 +5,7 @@ import { Pressable, ScrollView, Text, View } from 'react-native';
 import { commitCellInput } from '@/actions/editing/cellInput';
 import { switchSheet } from '@/actions/sheets/switchSheet';
 import { useSession } from '@/stores/workbook.store';
+import { maxFontScales } from '@/theme/tokens';
 import { getVisibleSheets } from '@/workbook/workbook';
 
 import { IconButton } from '../IconButton';
@@ -43,7 +44,7 @@ const SheetTab = ({ sheetId, name, isActive, onReveal }: SheetTabProps): ReactNo
       aria-selected={isActive}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={openMenu}
-      onPress={() => switchSheet(services, sheetId)}
+      onPress={() => (isActive ? openMenu() : switchSheet(services, sheetId))}
       onLongPress={openMenu}
       onLayout={({ nativeEvent }) => setOffset(nativeEvent.layout.x)}
       className="min-h-12 min-w-11 max-w-56 justify-center active:opacity-70"
@@ -55,6 +56,7 @@ const SheetTab = ({ sheetId, name, isActive, onReveal }: SheetTabProps): ReactNo
       >
         <Text
           numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScales.title}
           selectable={false}
           className={`font-medium text-[14px] leading-5 ${isActive ? 'text-accent' : 'text-textSecondary'}`}
         >

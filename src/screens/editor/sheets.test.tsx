@@ -18,6 +18,12 @@ const renameSiteSheet = async (name: string): Promise<void> => {
 };
 
 describe('sheet menu', () => {
+  it('opens on a tap on the active tab', async () => {
+    await renderWorkbook();
+    await pressAndSettle('Site', 'tab');
+    expect(screen.getByRole('menuitem', { name: 'Copy sheet' })).toBeOnTheScreen();
+  });
+
   it('acceptance check 9: copies "Site" to "Site (2)" on its right', async () => {
     await renderWorkbook();
     await openSheetMenu('Site');
