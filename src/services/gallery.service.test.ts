@@ -1,10 +1,15 @@
-import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchImageLibraryAsync,
+  requestMediaLibraryPermissionsAsync,
+} from 'expo-image-picker';
 
 import { galleryService } from './gallery.service';
 
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   getPendingResultAsync: jest.fn(),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
 }));
 
 const launchPicker = jest.mocked(launchImageLibraryAsync);
@@ -22,6 +27,11 @@ beforeEach(() => {
 it('returns the photos in the order picked', async () => {
   launchPicker.mockResolvedValue(createResult('file:///b.jpg', 'file:///a.jpg'));
   expect(await galleryService.pickPhotos(3)).toEqual(['file:///b.jpg', 'file:///a.jpg']);
+});
+
+it('receives only the chosen photos, without requesting access to the library', async () => {
+  await galleryService.pickPhotos(3);
+  expect(requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
 });
 
 it('returns no photos when the picker is canceled', async () => {
