@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Callout } from '@/components/Callout';
-
 import { Button } from '../Button';
+import { Callout } from '../Callout';
 import { useServices } from '../ServicesContext';
 import { CAMERA_PROBLEMS } from './cameraProblems';
 

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { pickPhotos } from '@/actions/photos/pickPhotos';
-import { StateMessage } from '@/components/StateMessage';
 
 import { Button } from '../Button';
 import { useServices } from '../ServicesContext';
+import { StateMessage } from '../StateMessage';
 import { CAMERA_PROBLEMS } from './cameraProblems';
 import type { CameraProblem } from './useCameraSession';
 

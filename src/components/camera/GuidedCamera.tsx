@@ -2,10 +2,10 @@ import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { selectTarget, takePhoto } from '@/actions/photos/takePhoto';
-import { Callout } from '@/components/Callout';
 import type { CameraHandle } from '@/services/camera';
 import type { PhotoQueue } from '@/stores/photoQueueEvents';
 
+import { Callout } from '../Callout';
 import { TargetStrip } from '../photos/TargetStrip';
 import { useServices } from '../ServicesContext';
 import { useIsLandscape } from '../useIsLandscape';

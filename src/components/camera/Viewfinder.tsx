@@ -2,9 +2,9 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { LoadingMessage } from '@/components/LoadingMessage';
 import type { CameraHandle, FocusPoint } from '@/services/camera';
 
+import { LoadingMessage } from '../LoadingMessage';
 import { useServices } from '../ServicesContext';
 import { FocusRing } from './FocusRing';
 import type { CameraSession } from './useCameraSession';

@@ -1,7 +1,6 @@
 import type { ComponentProps } from 'react';
 
-import type { StateMessage } from '@/components/StateMessage';
-
+import type { StateMessage } from '../StateMessage';
 import type { CameraProblem } from './useCameraSession';
 
 export const CAMERA_PROBLEMS = {

@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { subscribeToAppState } from '@/components/subscribeToAppState';
-
 import { useServices } from '../ServicesContext';
+import { subscribeToAppState } from '../subscribeToAppState';
 
 interface CameraPermission {
   /** `unknown` until a request is refused, because Android reports a first denial as undecided. */

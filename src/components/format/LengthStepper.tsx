@@ -2,10 +2,9 @@ import clamp from 'lodash/clamp';
 import type { ReactNode } from 'react';
 import { Text, useWindowDimensions, View } from 'react-native';
 
-import { parseWholeNumber } from '@/components/parseWholeNumber';
-
 import { FieldError } from '../FieldError';
 import { IconButton } from '../IconButton';
+import { parseWholeNumber } from '../parseWholeNumber';
 import { TextField } from '../TextField';
 
 const STEP_LENGTH = 10;

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import { describeDraft } from '@/actions/drafts/describeDraft';
 import { discardDraft } from '@/actions/drafts/discardDraft';
-import { Button } from '@/components/Button';
-import { useServices } from '@/components/ServicesContext';
 import { removeXlsxExtension } from '@/helpers/removeXlsxExtension';
 import { type DraftSummary, type UnreadableDraft, useDraftsStore } from '@/stores/drafts.store';
 
+import { Button } from '../Button';
+import { useServices } from '../ServicesContext';
 import { RecoveryCard } from './RecoveryCard';
 
 const UNREADABLE_DRAFT_TEXTS = {

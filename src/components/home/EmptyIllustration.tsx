@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
 import { colors } from '@/theme/tokens';
+
+import { Icon } from '../Icon';
 
 const TextLine = (): ReactNode => <View className="h-[5px] w-8 rounded-full bg-outline" />;
 

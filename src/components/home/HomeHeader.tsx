@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
-import { Logo } from '@/components/Logo';
 import { maxFontScales } from '@/theme/tokens';
+
+import { IconButton } from '../IconButton';
+import { Logo } from '../Logo';
 
 export const HomeHeader = (): ReactNode => (
   <View className="flex-row items-center gap-3 pb-4 pl-5 pr-2.5 pt-3">

@@ -1,9 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Page } from '@/components/Page';
-import { useIsLandscape } from '@/components/useIsLandscape';
-
+import { Page } from '../Page';
+import { useIsLandscape } from '../useIsLandscape';
 import { HomeHeader } from './HomeHeader';
 
 const LANDSCAPE_MAX_WIDTH = 1000;

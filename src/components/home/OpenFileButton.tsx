@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
 import { useDocumentFetchStore } from '@/stores/documentFetch.store';
+
+import { Button } from '../Button';
 
 interface OpenFileButtonProps {
   onPress: () => void;

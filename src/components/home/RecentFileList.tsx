@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, Text, View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
 import type { RecentFile } from '@/stores/recentFiles.store';
 
+import { IconButton } from '../IconButton';
 import { describeRecentFile } from './describeRecentFile';
 import { RecentFileThumbnail } from './RecentFileThumbnail';
 

@@ -2,9 +2,10 @@ import { Image } from 'expo-image';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { useServices } from '@/components/ServicesContext';
 import { colors } from '@/theme/tokens';
+
+import { Icon } from '../Icon';
+import { useServices } from '../ServicesContext';
 
 interface StoredImageProps {
   path: string;

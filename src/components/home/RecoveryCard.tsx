@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Text, View } from 'react-native';
 
-import { ButtonRow } from '@/components/ButtonRow';
-import { Icon } from '@/components/Icon';
 import type { IconName } from '@/theme/iconName';
 import { colors } from '@/theme/tokens';
+
+import { ButtonRow } from '../ButtonRow';
+import { Icon } from '../Icon';
 
 interface RecoveryCardProps extends PropsWithChildren {
   icon: IconName;

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import { subscribeToAppState } from '@/components/subscribeToAppState';
+import { subscribeToAppState } from '../subscribeToAppState';
 
 /** Renders the caller again when the app resumes on a later day, so that "Today" stays true. */
 export const useRenderOnNewDay = (): void => {

@@ -1,8 +1,9 @@
 import clamp from 'lodash/clamp';
 
-import { parseWholeNumber } from '@/components/parseWholeNumber';
 import type { PhotoSize, Size, SizeMode } from '@/workbook/drawing';
 import { isValidCustomLength, MAX_CUSTOM_LENGTH, MIN_CUSTOM_LENGTH } from '@/workbook/photoLayout';
+
+import { parseWholeNumber } from '../parseWholeNumber';
 
 /** The state of the size controls, in which the custom size is text as typed. */
 export interface PhotoSizeInput {

@@ -1,8 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import { LoadingMessage } from '@/components/LoadingMessage';
-import { StateMessage } from '@/components/StateMessage';
 import { type ProcessingFailure, usePhotoQueueStore } from '@/stores/photoQueue.store';
+
+import { LoadingMessage } from '../LoadingMessage';
+import { StateMessage } from '../StateMessage';
 
 const FAILURE_NOTICES: Record<ProcessingFailure, ComponentProps<typeof StateMessage>> = {
   unreadable: {

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { repairOverwrite } from '@/actions/save/repairOverwrite';
-import { Button } from '@/components/Button';
-import { RecoveryCard } from '@/components/home/RecoveryCard';
-import { useServices } from '@/components/ServicesContext';
 import { useSaveRecoveryStore } from '@/stores/saveRecovery.store';
+
+import { Button } from '../Button';
+import { RecoveryCard } from '../home/RecoveryCard';
+import { useServices } from '../ServicesContext';
 
 export const InterruptedOverwriteCards = (): ReactNode => {
   const services = useServices();

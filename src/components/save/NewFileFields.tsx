@@ -3,13 +3,13 @@ import { Text, View } from 'react-native';
 
 import { findFileNameError } from '@/actions/save/fileName';
 import { getSaveDirectory, pickSaveDirectory } from '@/actions/save/saveDirectory';
-import { Button } from '@/components/Button';
-import { FieldError } from '@/components/FieldError';
-import { Icon } from '@/components/Icon';
-import { useServices } from '@/components/ServicesContext';
-import { TextField } from '@/components/TextField';
 import { colors } from '@/theme/tokens';
 
+import { Button } from '../Button';
+import { FieldError } from '../FieldError';
+import { Icon } from '../Icon';
+import { useServices } from '../ServicesContext';
+import { TextField } from '../TextField';
 import { FILE_NAME_MESSAGES } from './saveMessages';
 import type { SaveFormState } from './useSaveForm';
 

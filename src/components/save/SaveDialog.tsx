@@ -2,16 +2,16 @@ import { type ReactNode, useMemo } from 'react';
 import { Keyboard } from 'react-native';
 
 import { countInsertedPhotos } from '@/actions/drafts/countUnsavedPhotos';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { Callout } from '@/components/Callout';
-import { DialogCard } from '@/components/DialogCard';
-import { Heading } from '@/components/Heading';
 import { formatCount } from '@/helpers/formatCount';
 import { formatFileSize } from '@/helpers/formatFileSize';
 import type { Session } from '@/stores/workbook.store';
 import { estimateFileSize } from '@/workbook/fileSize';
 
+import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
+import { Callout } from '../Callout';
+import { DialogCard } from '../DialogCard';
+import { Heading } from '../Heading';
 import { NewFileFields } from './NewFileFields';
 import { SAVE_NOTICES } from './saveMessages';
 import { SaveModeOptions } from './SaveModeOptions';
@@ -36,6 +36,7 @@ export const SaveDialog = ({ session, form, onCancel }: SaveDialogProps): ReactN
   const { saveTarget } = session;
   const subtitle = useMemo(() => describeContent(session), [session]);
   const { mode, error } = form;
+  const notice = error && error.code !== 'nameTaken' ? SAVE_NOTICES[error.code] : null;
   const dismiss = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onCancel());
 
   const buttons = (
@@ -47,8 +48,8 @@ export const SaveDialog = ({ session, form, onCancel }: SaveDialogProps): ReactN
 
   return (
     <DialogCard onDismiss={dismiss} footer={buttons}>
-      <Heading title="Save" subtitle={subtitle} />
-      {error && error.code !== 'nameTaken' && <Callout {...SAVE_NOTICES[error.code]} />}
+      <Heading title="Save" subtitle={notice ? undefined : subtitle} />
+      {notice && <Callout {...notice} />}
       <SaveModeOptions saveTarget={saveTarget} form={form} />
       {mode === 'new' && <NewFileFields form={form} />}
     </DialogCard>

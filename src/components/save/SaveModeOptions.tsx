@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { Text, useWindowDimensions, View } from 'react-native';
 
 import { canOverwrite } from '@/actions/save/overwriteOriginal';
-import { Chip } from '@/components/Chip';
-import { RadioCard } from '@/components/RadioCard';
-import { useKeyboardHeight } from '@/components/useKeyboardHeight';
 import type { DocumentReference } from '@/services/documents';
 
+import { Chip } from '../Chip';
+import { RadioCard } from '../RadioCard';
+import { useKeyboardHeight } from '../useKeyboardHeight';
 import { OVERWRITE_UNAVAILABLE_REASONS } from './saveMessages';
 import type { SaveFormState } from './useSaveForm';
 

@@ -3,14 +3,15 @@ import { Text, View } from 'react-native';
 
 import type { SavedFile } from '@/actions/save/saveOutcome';
 import { shareDocument } from '@/actions/save/shareDocument';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { DialogCard } from '@/components/DialogCard';
-import { Icon } from '@/components/Icon';
-import { useServices } from '@/components/ServicesContext';
 import { formatCount } from '@/helpers/formatCount';
 import { formatFileSize } from '@/helpers/formatFileSize';
 import { colors } from '@/theme/tokens';
+
+import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
+import { DialogCard } from '../DialogCard';
+import { Icon } from '../Icon';
+import { useServices } from '../ServicesContext';
 
 interface SavedDialogProps {
   savedFile: SavedFile;

@@ -35,7 +35,7 @@ export const SAVE_NOTICES: Record<SaveNoticeCode, { title: string; message: stri
   },
   overwriteFailed: {
     title: "The original couldn't be overwritten",
-    message: "It may be read-only. It hasn't changed, and your work is safe. Save as new instead.",
+    message: "It may be read-only. It hasn't changed, and your work is safe. Save as new.",
   },
   restoreFailed: {
     title: 'The original was only partly written',

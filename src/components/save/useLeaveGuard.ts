@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 
 import { leaveWorkbook } from '@/actions/save/leaveWorkbook';
-import { useServices } from '@/components/ServicesContext';
+
+import { useServices } from '../ServicesContext';
 
 /**
  * Routes every way of leaving the workbook through `leaveWorkbook`. The navigation itself is always

@@ -4,9 +4,10 @@ import { findFileNameError, getDefaultFileName } from '@/actions/save/fileName';
 import { canOverwrite, overwriteOriginal } from '@/actions/save/overwriteOriginal';
 import { saveAsNew } from '@/actions/save/saveAsNew';
 import type { SavedFile, SaveError, SaveErrorCode } from '@/actions/save/saveOutcome';
-import { useServices } from '@/components/ServicesContext';
 import { useSaveStore } from '@/stores/save.store';
 import type { Session } from '@/stores/workbook.store';
+
+import { useServices } from '../ServicesContext';
 
 /** Save as new would fail in the same way, so a failed overwrite does not fall back to it. */
 const DESTINATION_INDEPENDENT_CODES: SaveErrorCode[] = [

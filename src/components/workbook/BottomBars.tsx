@@ -32,16 +32,21 @@ export const BottomBars = ({ sheet }: BottomBarsProps): ReactNode => {
   useEffect(() => () => setHeight(0), [setHeight]);
 
   return (
-    <View
-      className={isLandscape ? 'flex-row-reverse items-center' : 'flex-col'}
-      style={{ paddingBottom: isOnKeyboard ? keyboardHeight : insets.bottom }}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-    >
-      <View className={`border-surfaceVariant ${isLandscape ? landscapeBarClassName : 'border-b'}`}>
-        {isTyping && sheet ? <TypingBar sheet={sheet} /> : <FormatBar sheet={sheet} />}
-      </View>
-      <View className={`${isLandscape ? 'flex-1' : 'w-full'} ${isOnKeyboard ? 'hidden' : 'flex'}`}>
-        <SheetTabs />
+    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <View
+        className={isLandscape ? 'flex-row-reverse items-center' : 'flex-col'}
+        style={{ paddingBottom: isOnKeyboard ? keyboardHeight : insets.bottom }}
+      >
+        <View
+          className={`border-surfaceVariant ${isLandscape ? landscapeBarClassName : 'border-b'}`}
+        >
+          {isTyping && sheet ? <TypingBar sheet={sheet} /> : <FormatBar sheet={sheet} />}
+        </View>
+        <View
+          className={`${isLandscape ? 'flex-1' : 'w-full'} ${isOnKeyboard ? 'hidden' : 'flex'}`}
+        >
+          <SheetTabs />
+        </View>
       </View>
     </View>
   );

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { FlatList, Text, View } from 'react-native';
 
 import { goToMatch, goToRange } from '@/actions/editing/find';
-import { StateMessage } from '@/components/StateMessage';
 import { useEditorStore } from '@/stores/editor.store';
 import { MAX_MATCH_COUNT } from '@/workbook/findCells';
 import type { Range } from '@/workbook/range';
@@ -13,6 +12,7 @@ import {
 } from '@/workbook/reference';
 import type { Sheet } from '@/workbook/workbook';
 
+import { StateMessage } from '../StateMessage';
 import { FindResultRow } from './FindResultRow';
 import { type CellSearch, useCellSearch } from './useCellSearch';
 

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LIMIT_MESSAGES } from '@/actions/open/showOpenError';
-import { StateMessage } from '@/components/StateMessage';
 import { FileLimitError } from '@/workbook/fileErrors';
 import type { Sheet } from '@/workbook/workbook';
 
 import { ProgressBar } from '../ProgressBar';
+import { StateMessage } from '../StateMessage';
 import type { SheetLoad } from './useSheetLoad';
 
 const PRESERVED_NOTE = 'It stays in the file when you save, and you can work on the other sheets.';
