@@ -43,7 +43,8 @@ const listTextViolations = async (page: Page): Promise<string[]> => {
   );
   return texts.flatMap(({ text, color, backgroundColors }) => {
     const ratio = getContrastRatio(color, backgroundColors);
-    return ratio < MIN_CONTRAST_RATIO ? `"${text}" has contrast ${ratio.toFixed(2)}` : [];
+    const isFaint = text !== '' && ratio < MIN_CONTRAST_RATIO;
+    return isFaint ? `"${text}" has contrast ${ratio.toFixed(2)}` : [];
   });
 };
 
@@ -53,7 +54,7 @@ const listControlViolations = async (page: Page): Promise<string[]> => {
     .evaluateAll((elements: HTMLElement[]) =>
       elements.map((element) => ({
         description: element.ariaLabel ?? element.outerHTML.slice(0, 200),
-        hasRole: element.matches('[role], input, textarea'),
+        hasRole: element.matches('[role], button, input, textarea'),
         hasName: !!(element.ariaLabel ?? element.textContent),
         width: element.offsetWidth,
         height: element.offsetHeight,
