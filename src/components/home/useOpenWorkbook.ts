@@ -3,10 +3,11 @@ import { useEffect, useRef } from 'react';
 
 import { openIncomingUrl } from '@/actions/open/openIncomingUrl';
 import type { OpenOutcome } from '@/actions/open/openOutcome';
-import { useServices } from '@/components/ServicesContext';
 import type { Services } from '@/services/services';
 import { getPhotoQueue } from '@/stores/photoQueue.store';
 import { useWorkbookStore } from '@/stores/workbook.store';
+
+import { useServices } from '../ServicesContext';
 
 type OpenAction = (services: Services) => Promise<OpenOutcome>;
 
