@@ -13,3 +13,8 @@ body {
 [data-testid='sheet-layer'] > :not([role='img']) {
   pointer-events: none;
 }
+
+/* A phone moves a transformed view without drawing it again. A browser needs this hint to do so. */
+[data-testid='sheet-layer'] {
+  will-change: transform;
+}

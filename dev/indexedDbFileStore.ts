@@ -1,6 +1,8 @@
 import { createStore, del, get, keys, promisifyRequest, set, update } from 'idb-keyval';
 import range from 'lodash/range';
 
+import { yieldWhenDue } from '@/helpers/task';
+
 import type { FileStore } from './fileStore';
 
 /** A phone copies and hashes files on a background thread. Here, chunks keep each task short. */
@@ -14,7 +16,7 @@ const listChunks = (bytes: Uint8Array): Uint8Array[] =>
 const createBlobs = async (bytes: Uint8Array): Promise<Blob[]> => {
   const blobs: Blob[] = [];
   for (const chunk of listChunks(bytes)) {
-    if (blobs.length > 0) await new Promise((resolve) => setTimeout(resolve));
+    if (blobs.length > 0) await yieldWhenDue();
     blobs.push(createBlob(chunk));
   }
   return blobs;
@@ -33,7 +35,10 @@ const computeDigest = async (bytes: Uint8Array): Promise<Uint8Array> =>
 
 const computeHash = async (bytes: Uint8Array): Promise<string> => {
   const chunkDigests: number[] = [];
-  for (const chunk of listChunks(bytes)) chunkDigests.push(...(await computeDigest(chunk)));
+  for (const chunk of listChunks(bytes)) {
+    chunkDigests.push(...(await computeDigest(chunk)));
+    await yieldWhenDue();
+  }
   const digest = await computeDigest(new Uint8Array(chunkDigests));
   return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
 };

@@ -12,6 +12,13 @@ jest.mock('react-native-reanimated/mock', () =>
 
 setUpTests();
 
+// The test renderer has no native handles, which the bottom sheet reports on every mount.
+const MISSING_HANDLE_WARNING = "Couldn't find the scrollable node handle id!";
+const { warn: printWarning } = globalThis.console;
+globalThis.console.warn = (...values: unknown[]) => {
+  if (values[0] !== MISSING_HANDLE_WARNING) printWarning(...values);
+};
+
 // Screen tests run on fake timers, so this is simulated time.
 configure({ asyncUtilTimeout: 20_000 });
 

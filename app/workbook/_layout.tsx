@@ -1,5 +1,6 @@
-// Layouts load at start-up and screens on first use, where this one would stall the first opening.
+// Layouts load at start-up and screens on first use, where these would stall opening and saving.
 import '@/screens/WorkbookScreen';
+import '@/screens/save/SaveScreen';
 
 export { WorkbookLayout as default } from '@/screens/WorkbookLayout';
 export { ErrorScreen as ErrorBoundary } from '@/screens/ErrorScreen';

@@ -18,9 +18,14 @@ type TaskScheduler = (resumeTask: () => void) => unknown;
 let timeSliceStartMs = Date.now();
 let scheduleTask: TaskScheduler = (resumeTask) => setTimeout(resumeTask, 0);
 
-/** Sets how `yieldWhenDue` resumes a task. `scheduler` must not use a microtask. */
+/** Sets how `yieldToUi` resumes a task. `scheduler` must not use a microtask. */
 export const setTaskScheduler = (scheduler: TaskScheduler): void => {
   scheduleTask = scheduler;
+};
+
+export const yieldToUi = async (): Promise<void> => {
+  await new Promise<void>((resolve) => scheduleTask(resolve));
+  timeSliceStartMs = Date.now();
 };
 
 /**
@@ -28,9 +33,6 @@ export const setTaskScheduler = (scheduler: TaskScheduler): void => {
  * `signal` is aborted.
  */
 export const yieldWhenDue = async (signal?: AbortSignal): Promise<void> => {
-  if (Date.now() - timeSliceStartMs >= TIME_SLICE_MS) {
-    await new Promise<void>((resolve) => scheduleTask(resolve));
-    timeSliceStartMs = Date.now();
-  }
+  if (Date.now() - timeSliceStartMs >= TIME_SLICE_MS) await yieldToUi();
   if (signal?.aborted) throw new TaskCanceledError();
 };

@@ -1,6 +1,6 @@
 import { isSameDocument } from '@/actions/recentFiles/documentIdentity';
 import { recordRecentFile } from '@/actions/recentFiles/recordRecentFile';
-import { TaskCanceledError } from '@/helpers/task';
+import { TaskCanceledError, yieldToUi } from '@/helpers/task';
 import type { DocumentReference } from '@/services/documents';
 import type { Services } from '@/services/services';
 import { trackFetch } from '@/stores/documentFetch.store';
@@ -24,6 +24,8 @@ const openWithoutDraft = async (
   await createSession(services, document);
   // Its thumbnail step waits for the storage lock, which the caller holds.
   void recordRecentFile(services, document);
+  // Keeps Home's render of the recent file out of the long task that navigation starts.
+  await yieldToUi();
   return 'workbook';
 };
 

@@ -20,7 +20,7 @@ interface FrameLimits {
 
 /** Enough for a whole screen of most sheets, so that one appears at once. */
 const FULL_SCREEN_LIMITS: FrameLimits = { maxRowCount: 128, maxViewCount: 260, layoutBudgetMs: 16 };
-const SCROLLING_LIMITS: FrameLimits = { maxRowCount: 12, maxViewCount: 160, layoutBudgetMs: 1.5 };
+const SCROLLING_LIMITS: FrameLimits = { maxRowCount: 12, maxViewCount: 160, layoutBudgetMs: 1 };
 
 /** The first tile is always within the budget, so that a slow device also makes progress. */
 const startFrameBudget = ({
