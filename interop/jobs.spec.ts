@@ -14,7 +14,8 @@ import { inspectWorkbook } from './libreOffice';
 import { listLayoutFaults, listPhotos } from './photoLayout';
 
 /** Optional: JPEGs to use instead of generated ones, and a directory to keep the saved files in. */
-const { PHOTO_DIRECTORY, OUTPUT_DIRECTORY } = process.env;
+const PHOTO_DIRECTORY = process.env.PHOTO_DIRECTORY;
+const OUTPUT_DIRECTORY = process.env.OUTPUT_DIRECTORY;
 
 const TARGETS_BY_FILE_NAME = {
   'inspection_form.xlsx': [

@@ -14,7 +14,7 @@ setUpTests();
 
 // The test renderer has no native handles, which the bottom sheet reports on every mount.
 const MISSING_HANDLE_WARNING = "Couldn't find the scrollable node handle id!";
-const { warn: printWarning } = globalThis.console;
+const printWarning = globalThis.console.warn.bind(globalThis.console);
 globalThis.console.warn = (...values: unknown[]) => {
   if (values[0] !== MISSING_HANDLE_WARNING) printWarning(...values);
 };

@@ -42,7 +42,7 @@ interface PendingRead {
   resolve: (bytes: Uint8Array) => void;
 }
 
-// `patches/` adds this hook. The checksum of new photos is most of the time of saving a form.
+// `patches/` adds this hook. The checksum of new photos is the largest cost of saving a form.
 Object.assign(JSZip.external, { crc32: updateChecksum });
 
 /** For progress: deflating a byte takes about as long as writing this many. */
