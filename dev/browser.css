@@ -18,3 +18,8 @@ body {
 [data-testid='sheet-layer'] {
   will-change: transform;
 }
+
+/* A clipping view cannot scroll on a phone. A browser scrolls a bottom sheet's to reveal a control. */
+[style*='overflow: hidden'] {
+  overflow: clip !important;
+}

@@ -2,22 +2,6 @@ import { expect, test as baseTest } from '@playwright/test';
 
 const LOCAL_URL_PATTERN = /^(blob|data):/;
 
-/**
- * Playwright scrolls a control into view while its bottom sheet is still sliding in. That displaces
- * containers with `overflow: hidden`, which a finger cannot scroll.
- */
-const preventClippedScrolling = (): void => {
-  document.addEventListener(
-    'scroll',
-    ({ target }) => {
-      if (target instanceof HTMLDivElement && getComputedStyle(target).overflow === 'hidden') {
-        target.scrollTo(0, 0);
-      }
-    },
-    { capture: true },
-  );
-};
-
 /** Playwright's `test`, which also fails on a console error or a request that leaves the server. */
 export const test = baseTest.extend({
   page: async ({ page, baseURL }, runTest) => {
@@ -33,7 +17,6 @@ export const test = baseTest.extend({
     });
     // Disconnects Metro's sockets, so that editing a file does not reload a running test.
     await page.routeWebSocket(/\/(hot|message)/, () => undefined);
-    await page.addInitScript(preventClippedScrolling);
 
     await runTest(page);
 
