@@ -11,7 +11,10 @@ test('the sample job, for the README', async ({ page }) => {
   await openSample(page);
   await openCamera(page, 'B4:B7');
   await takeShots(page, 2);
-  await page.getByRole('progressbar').first().waitFor({ state: 'detached' });
+  await page
+    .getByRole('progressbar', { includeHidden: true })
+    .first()
+    .waitFor({ state: 'detached' });
   await captureImage(page, 'camera.png');
   await getControl(page, 'Done').tap();
   await getControl(page, 'Rotate right').waitFor();

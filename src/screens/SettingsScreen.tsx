@@ -13,9 +13,9 @@ import { colors } from '@/theme/tokens';
 import { version } from '../../package.json';
 
 const PHOTO_SIZE_DESCRIPTIONS: Record<PhotoMaxSide, string> = {
-  1600: 'Best detail · about 350 KB a photo',
-  1024: 'Good for printing · about 150 KB a photo',
-  640: 'Easiest to email · about 60 KB a photo',
+  1600: 'Best detail · about 320 KB a photo',
+  1024: 'Good for printing · about 140 KB a photo',
+  640: 'Easiest to email · about 55 KB a photo',
 };
 
 interface SectionProps extends PropsWithChildren {
