@@ -29,6 +29,7 @@ const createPhoneProject = (platform) => ({
   },
   resolver: 'react-native-worklets/jest/resolver.js',
   testMatch: ['**/*.test.tsx', '**/*.service.test.ts'],
+  testPathIgnorePatterns: platform === 'android' ? [] : ['\\.android\\.test\\.'],
   transform: { '\\.xlsx$': 'jest-expo/src/preset/assetFileTransformer.js' },
   setupFilesAfterEnv: ['<rootDir>/test/setupStores.ts', '<rootDir>/test/setupPhone.ts'],
 });

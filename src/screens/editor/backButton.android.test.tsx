@@ -2,7 +2,7 @@ import { renderWorkbook } from '@test/renderApp';
 import { pressAndSettle, selectCells, settleActions } from '@test/workbookScreen';
 import { act, screen } from 'expo-router/testing-library';
 import pull from 'lodash/pull';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler } from 'react-native';
 
 type BackPressHandler = () => unknown;
 
@@ -23,9 +23,7 @@ beforeEach(() => {
   });
 });
 
-const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip;
-
-describeOnAndroid("Android's back button", () => {
+describe("Android's back button", () => {
   it('turns drag-select off instead of leaving the workbook', async () => {
     await renderWorkbook();
     await pressAndSettle('Drag-select', 'switch');
