@@ -12,6 +12,7 @@ import { colors } from '@/theme/tokens';
 
 import { version } from '../../package.json';
 
+/** Each size is the mean of eight site photos, encoded as JPEG at quality 0.8. */
 const PHOTO_SIZE_DESCRIPTIONS: Record<PhotoMaxSide, string> = {
   1600: 'Best detail · about 320 KB a photo',
   1024: 'Good for printing · about 140 KB a photo',
