@@ -15,7 +15,7 @@ const EXTRA_RESTRICTIONS = {
   actions: ['react', 'react-native*', 'expo*'],
   stores: ['@/xlsx/*'],
   xlsx: UI_PACKAGES,
-  workbook: [...UI_PACKAGES, 'jszip*', 'fast-xml-*'],
+  workbook: [...UI_PACKAGES, 'jszip*', 'pako', 'fast-xml-*'],
 };
 
 const restrictImports = (files, group) => ({

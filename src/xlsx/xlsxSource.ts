@@ -110,5 +110,5 @@ export class XlsxWorkbookSource implements WorkbookSource {
     this.zipPackage.readBytes(mediaPath);
 
   readonly getMediaSize = (mediaPath: string): number =>
-    this.zipPackage.getEntry(mediaPath).compressedSize;
+    this.zipPackage.getEntry(mediaPath).compressedBytes.length;
 }

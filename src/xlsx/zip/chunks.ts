@@ -1,3 +1,4 @@
+import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 
 const CHUNK_BYTES = 1024 * 1024;
@@ -11,6 +12,10 @@ export const concatenateBytes = (pieces: readonly Uint8Array[]): Uint8Array => {
   }
   return bytes;
 };
+
+/** Returns consecutive views of `bytes`, each of at most `chunkLength`. */
+export const splitBytes = (bytes: Uint8Array, chunkLength: number): Uint8Array[] =>
+  range(0, bytes.length, chunkLength).map((start) => bytes.subarray(start, start + chunkLength));
 
 /**
  * Joins small writes into chunks of `CHUNK_BYTES`. It reuses one array, because new ones pile up

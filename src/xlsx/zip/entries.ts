@@ -1,16 +1,12 @@
 import JSZip from 'jszip/dist/jszip.js';
 
-import { yieldWhenDue } from '@/helpers/task';
 import { FileLimitError, MAX_PART_COUNT, UnsupportedFileError } from '@/workbook/fileErrors';
-
-export type ZipStream = JSZip.JSZipStreamHelper<Uint8Array>;
 
 /** The members of a loaded entry that jszip's type declarations omit. */
 interface LoadedZipObject extends JSZip.JSZipObject {
-  internalStream: (type: 'uint8array') => ZipStream;
   /** An empty entry has none of these fields. The numbers are signed 32-bit integers. */
   _data: {
-    compressedSize?: number;
+    compressedContent?: Uint8Array;
     uncompressedSize?: number;
     crc32?: number;
     compression?: { magic: string };
@@ -21,26 +17,59 @@ interface PatchedLoadOptions extends JSZip.JSZipLoadOptions {
   onEntry: (entryCount: number) => void;
 }
 
-/** A compressed entry, with the sizes and checksum that the central directory declares. */
-export interface ZipEntry {
-  zipObject: LoadedZipObject;
-  compressedSize: number;
+/** The bytes of an entry as the archive holds them, with the size and checksum of its content. */
+export interface CompressedContent {
+  compressedBytes: Uint8Array;
   uncompressedSize: number;
   checksum: number;
+}
+
+/** The size and checksum are those that the central directory declares. */
+export interface ZipEntry extends CompressedContent {
+  zipObject: LoadedZipObject;
+  isDeflated: boolean;
+}
+
+/** `patches/` exposes this constructor. jszip writes its instances without compressing them again. */
+interface PatchedJsZip {
+  CompressedObject: new (
+    compressedSize: number,
+    uncompressedSize: number,
+    crc32: number,
+    compression: { magic: string },
+    compressedContent: Uint8Array,
+  ) => Uint8Array;
 }
 
 const DEFLATE_MAGIC = '\x08\x00';
 
 const createEntry = (zipObject: LoadedZipObject): ZipEntry => {
-  const { compressedSize = 0, uncompressedSize = 0, crc32 = 0, compression } = zipObject._data;
+  const { compressedContent, uncompressedSize = 0, crc32 = 0, compression } = zipObject._data;
+  const isDeflated = compression?.magic === DEFLATE_MAGIC;
   // jszip reuses compressed bytes only when an entry is written with its original method.
-  zipObject.options.compression = compression?.magic === DEFLATE_MAGIC ? 'DEFLATE' : 'STORE';
+  zipObject.options.compression = isDeflated ? 'DEFLATE' : 'STORE';
   return {
     zipObject,
-    compressedSize,
+    isDeflated,
+    compressedBytes: compressedContent ?? new Uint8Array(),
     uncompressedSize: uncompressedSize >>> 0,
     checksum: crc32 >>> 0,
   };
+};
+
+export const addDeflatedEntry = (
+  archive: JSZip,
+  path: string,
+  { compressedBytes, uncompressedSize, checksum }: CompressedContent,
+): void => {
+  const content = new (JSZip as JSZip & PatchedJsZip).CompressedObject(
+    compressedBytes.length,
+    uncompressedSize,
+    checksum,
+    { magic: DEFLATE_MAGIC },
+    compressedBytes,
+  );
+  archive.file(path, content, { compression: 'DEFLATE', createFolders: false });
 };
 
 const checkEntryCount = (entryCount: number): void => {
@@ -59,46 +88,3 @@ export const loadEntries = async (bytes: Uint8Array): Promise<ZipEntry[]> => {
     throw new UnsupportedFileError('bytes is not a readable zip archive', { cause: error });
   }
 };
-
-const createStreamError = (cause: Error): Error =>
-  new UnsupportedFileError(`zip entry is damaged: ${cause.message}`, { cause });
-
-export const readFirstChunk = (stream: ZipStream): Promise<Uint8Array> =>
-  new Promise((resolve, reject) => {
-    stream.on('data', (chunk) => {
-      stream.pause();
-      resolve(chunk);
-    });
-    stream.on('error', (cause) => reject(createStreamError(cause)));
-    stream.on('end', () => resolve(new Uint8Array()));
-    stream.resume();
-  });
-
-/**
- * Passes each chunk to `consumeChunk`, in order. The stream is paused meanwhile, which provides
- * back-pressure and lets the UI paint: jszip's own scheduling is a microtask on a phone.
- */
-export const consumeStream = (
-  stream: ZipStream,
-  consumeChunk: (chunk: Uint8Array, metadata: JSZip.JSZipMetadata) => Promise<void> | void,
-  signal?: AbortSignal,
-): Promise<void> =>
-  new Promise((resolve, reject) => {
-    // One step of jszip can emit several chunks, even after `pause`.
-    let queue = Promise.resolve();
-    let queuedCount = 0;
-    stream.on('data', (chunk, metadata) => {
-      stream.pause();
-      queuedCount += 1;
-      queue = queue.then(async () => {
-        await consumeChunk(chunk, metadata);
-        await yieldWhenDue(signal);
-        queuedCount -= 1;
-        if (queuedCount === 0) stream.resume();
-      });
-      queue.catch(reject);
-    });
-    stream.on('error', (cause) => reject(createStreamError(cause)));
-    stream.on('end', () => resolve(queue));
-    stream.resume();
-  });

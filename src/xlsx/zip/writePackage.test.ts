@@ -61,9 +61,9 @@ it.each([
 
 it('reuses the compressed bytes of a copied part', async () => {
   const source = await openSource();
-  const output = await openPackage(await writeArchive(source, [COPIED_SHEET]));
-  expect(output.getEntry('sheet.xml').compressedSize).toBe(
-    source.getEntry('sheet.xml').compressedSize,
+  const output = await openPackage(new Uint8Array(await writeArchive(source, [COPIED_SHEET])));
+  expect(output.getEntry('sheet.xml').compressedBytes).toEqual(
+    source.getEntry('sheet.xml').compressedBytes,
   );
 });
 

@@ -3,9 +3,12 @@ import sumBy from 'lodash/sumBy';
 
 import type { TaskOptions } from '@/helpers/task';
 
+import { type BlockRun, findReusableRuns, type UnchangedRange } from './blocks';
 import { updateChecksum } from './checksum';
-import { ChunkWriter, concatenateBytes } from './chunks';
-import { consumeStream, loadEntries, type ZipEntry, type ZipStream } from './entries';
+import { ChunkWriter } from './chunks';
+import { consumeStream, type ZipStream } from './consumeStream';
+import { deflateBytes, type DeflateOptions } from './deflateBytes';
+import { addDeflatedEntry } from './entries';
 import type { ZipPackage } from './zipPackage';
 
 /** A part of the opened package, written with its compressed bytes, possibly under another path. */
@@ -19,6 +22,8 @@ interface DeflatedPart {
   kind: 'deflated';
   path: string;
   bytes: Uint8Array;
+  /** The part of the opened package that `bytes` is an edited version of. */
+  original?: { path: string; unchangedRanges: readonly UnchangedRange[] };
 }
 
 /** Written without compression. `readBytes` is called shortly before the bytes are written. */
@@ -48,39 +53,23 @@ Object.assign(JSZip.external, { crc32: updateChecksum });
 /** For progress: deflating a byte takes about as long as writing this many. */
 const DEFLATE_COST = 50;
 
-/**
- * Deflates through a one-entry archive with `streamFiles`, the only mode in which jszip can be
- * paused inside an entry. The output does not use that mode, because it adds data descriptors,
- * which streaming readers reject on stored entries.
- */
-const deflateBytes = async (bytes: Uint8Array, options: TaskOptions): Promise<ZipEntry> => {
-  const stream = new JSZip().file('part', bytes).generateInternalStream({
-    type: 'uint8array',
-    streamFiles: true,
-    compression: 'DEFLATE',
-    compressionOptions: { level: 1 },
-  });
-  const chunks: Uint8Array[] = [];
-  const appendChunk = (chunk: Uint8Array, { percent }: JSZip.JSZipMetadata): void => {
-    chunks.push(chunk);
-    options.onProgress?.(percent / 100);
-  };
-  await consumeStream(stream, appendChunk, options.signal);
-  const [entry] = await loadEntries(concatenateBytes(chunks));
-  if (!entry) throw new Error('the generated archive has no entry');
-  return entry;
-};
+const listBlockRuns = (source: ZipPackage, { original }: DeflatedPart): BlockRun[] =>
+  original
+    ? findReusableRuns(
+        source.getEntry(original.path).compressedBytes,
+        source.getBlockBoundaries(original.path),
+        original.unchangedRanges,
+      )
+    : [];
 
 /** The archive goes out of scope here, so that it does not retain the bytes of stored parts. */
 const createOutputStream = async (
   source: ZipPackage,
   parts: readonly OutputPart[],
-  onDeflate: (deflatedSize: number) => void,
-  signal?: AbortSignal,
+  deflateOptions: DeflateOptions,
 ): Promise<{ stream: ZipStream; pendingReads: PendingRead[] }> => {
   const archive = new JSZip();
   const pendingReads: PendingRead[] = [];
-  let deflatedSize = 0;
   for (const part of parts) {
     if (part.kind === 'copied') {
       archive.files[part.path] = source.getEntry(part.sourcePath).zipObject;
@@ -88,10 +77,8 @@ const createOutputStream = async (
       const bytes = new Promise<Uint8Array>((resolve) => pendingReads.push({ part, resolve }));
       archive.file(part.path, bytes, { compression: 'STORE', createFolders: false });
     } else {
-      const onProgress = (fraction: number): void =>
-        onDeflate(deflatedSize + fraction * part.bytes.length);
-      archive.files[part.path] = (await deflateBytes(part.bytes, { onProgress, signal })).zipObject;
-      deflatedSize += part.bytes.length;
+      const content = await deflateBytes(part.bytes, listBlockRuns(source, part), deflateOptions);
+      addDeflatedEntry(archive, part.path, content);
     }
   }
   return { stream: archive.generateInternalStream({ type: 'uint8array' }), pendingReads };
@@ -105,8 +92,11 @@ const readNextPart = async (pendingReads: PendingRead[]): Promise<string | undef
 };
 
 const estimateCost = (source: ZipPackage, part: OutputPart): number => {
-  if (part.kind === 'deflated') return part.bytes.length * DEFLATE_COST;
-  return part.kind === 'stored' ? part.sizeBytes : source.getEntry(part.sourcePath).compressedSize;
+  if (part.kind === 'stored') return part.sizeBytes;
+  if (part.kind === 'copied') return source.getEntry(part.sourcePath).compressedBytes.length;
+  const runs = listBlockRuns(source, part);
+  const deflatedLength = part.bytes.length - sumBy(runs, 'length');
+  return deflatedLength * DEFLATE_COST + sumBy(runs, (run) => run.compressedBytes.length);
 };
 
 /** Streams an archive of `parts`, in their order. `source` is not modified. */
@@ -117,15 +107,15 @@ export const writePackage = async (
 ): Promise<void> => {
   const totalCost = sumBy(parts, (part) => estimateCost(source, part));
   let completedCost = 0;
-  const reportCost = (cost: number): void => {
-    completedCost = cost;
-    onProgress?.(cost < totalCost ? cost / totalCost : 1);
+  const addCost = (cost: number): void => {
+    completedCost += cost;
+    onProgress?.(completedCost < totalCost ? completedCost / totalCost : 1);
   };
-  const onDeflate = (deflatedSize: number): void => reportCost(deflatedSize * DEFLATE_COST);
-  const { stream, pendingReads } = await createOutputStream(source, parts, onDeflate, signal);
+  const onDeflate = (byteCount: number): void => addCost(byteCount * DEFLATE_COST);
+  const { stream, pendingReads } = await createOutputStream(source, parts, { onDeflate, signal });
 
   const writer = new ChunkWriter((chunk) => {
-    reportCost(completedCost + chunk.length);
+    addCost(chunk.length);
     return writeChunk(chunk);
   });
   let lastReadPath = await readNextPart(pendingReads);
@@ -135,5 +125,5 @@ export const writePackage = async (
   };
   await consumeStream(stream, writePiece, signal);
   await writer.flush();
-  reportCost(totalCost);
+  onProgress?.(1);
 };

@@ -1,48 +1,20 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
 import { type TaskOptions, yieldWhenDue } from '@/helpers/task';
-import {
-  assertFileSize,
-  FileLimitError,
-  MAX_PART_BYTES,
-  UnsupportedFileError,
-} from '@/workbook/fileErrors';
+import { assertFileSize, UnsupportedFileError } from '@/workbook/fileErrors';
 
 import { getPartKey, normalizePartPath } from '../partPaths';
 import { parseXmlDocument, type XmlElement } from '../xml/tree';
-import { updateChecksum } from './checksum';
-import { consumeStream, loadEntries, readFirstChunk, type ZipEntry } from './entries';
+import type { BlockBoundary } from './blocks';
+import { loadEntries, type ZipEntry } from './entries';
+import { readEntry, readEntryStart } from './readEntry';
 
-const checkPartSize = (path: string, sizeBytes: number): void => {
-  if (sizeBytes <= MAX_PART_BYTES) return;
-  throw new FileLimitError('partSize', `part ${path} exceeds MAX_PART_BYTES ${MAX_PART_BYTES}`);
-};
+const TEXT_START_BYTES = 16 * 1024;
+const REPLACEMENT_CHARACTER = '\uFFFD';
 
-const inflateEntry = async (
-  { zipObject, uncompressedSize, checksum }: ZipEntry,
-  { onProgress, signal }: TaskOptions,
-): Promise<Uint8Array> => {
-  checkPartSize(zipObject.name, uncompressedSize);
-  const bytes = new Uint8Array(uncompressedSize);
-  let inflatedSize = 0;
-  let actualChecksum = 0;
-  const appendChunk = (chunk: Uint8Array, { percent }: { percent: number }): void => {
-    inflatedSize += chunk.length;
-    onProgress?.(percent / 100);
-    if (inflatedSize <= uncompressedSize) {
-      bytes.set(chunk, inflatedSize - chunk.length);
-      actualChecksum = updateChecksum(actualChecksum, chunk);
-    } else {
-      // The declared size is false, so jszip fails at the end. Extrapolating stops a zip bomb early.
-      checkPartSize(zipObject.name, (inflatedSize * 100) / percent);
-    }
-  };
-  await consumeStream(zipObject.internalStream('uint8array'), appendChunk, signal);
-  if (actualChecksum !== checksum) {
-    throw new UnsupportedFileError(`part ${zipObject.name} does not match its CRC-32`);
-  }
-  return bytes;
-};
+/** True when encoding `text` as UTF-8 gives `bytes` again, apart from a byte order mark. */
+const isExactUtf8 = (bytes: Uint8Array, text: string): boolean =>
+  (getBOMEncoding(bytes) ?? 'utf-8') === 'utf-8' && !text.includes(REPLACEMENT_CHARACTER);
 
 /** An opened package. It is immutable, and inflates a part on each request. */
 export class ZipPackage {
@@ -50,6 +22,7 @@ export class ZipPackage {
   readonly partPaths: readonly string[];
   private readonly entriesByPath: ReadonlyMap<string, ZipEntry>;
   private readonly pathsByKey: ReadonlyMap<string, string>;
+  private readonly boundariesByEntry = new Map<ZipEntry, readonly BlockBoundary[]>();
 
   constructor(entries: ZipEntry[]) {
     this.entriesByPath = new Map(
@@ -70,20 +43,27 @@ export class ZipPackage {
     return entry;
   }
 
+  /** Empty unless `readText` has read the part, and its text encodes to the same bytes again. */
+  getBlockBoundaries(path: string): readonly BlockBoundary[] {
+    return this.boundariesByEntry.get(this.getEntry(path)) ?? [];
+  }
+
   async readBytes(path: string, options: TaskOptions = {}): Promise<Uint8Array> {
-    return inflateEntry(this.getEntry(path), options);
+    return (await readEntry(this.getEntry(path), options)).bytes;
   }
 
   async readText(path: string, options: TaskOptions = {}): Promise<string> {
-    const text = legacyHookDecode(await this.readBytes(path, options));
+    const entry = this.getEntry(path);
+    const { bytes, boundaries } = await readEntry(entry, options);
+    const text = legacyHookDecode(bytes);
+    if (isExactUtf8(bytes, text)) this.boundariesByEntry.set(entry, boundaries);
     await yieldWhenDue(options.signal);
     return text;
   }
 
   /** Decodes the first 16 KB of a part, without inflating the rest or verifying its checksum. */
   async readTextStart(path: string): Promise<string> {
-    const stream = this.getEntry(path).zipObject.internalStream('uint8array');
-    return legacyHookDecode(await readFirstChunk(stream));
+    return legacyHookDecode(readEntryStart(this.getEntry(path), TEXT_START_BYTES));
   }
 
   /** Returns the root element as a new tree, which the caller may modify. */

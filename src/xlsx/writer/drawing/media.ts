@@ -1,10 +1,10 @@
-import { crc32 } from '@exodus/bytes/crc.js';
 import groupBy from 'lodash/groupBy';
 
 import type { MediaReference } from '@/workbook/drawing';
 import { skipIfUnreadable } from '@/workbook/fileErrors';
 
 import { getPartDirectory } from '../../partPaths';
+import { updateChecksum } from '../../zip/checksum';
 import type { ZipPackage } from '../../zip/zipPackage';
 import type { SaveContext } from '../saveContext';
 
@@ -15,7 +15,7 @@ export type MediaResolver = (media: MediaReference) => Promise<string>;
 
 /** A damaged part never matches, so that a new photo is not replaced by it. */
 const hasBytes = async (zip: ZipPackage, path: string, bytes: Uint8Array): Promise<boolean> => {
-  if (zip.getEntry(path).checksum !== crc32(bytes)) return false;
+  if (zip.getEntry(path).checksum !== updateChecksum(0, bytes)) return false;
   const storedBytes = await skipIfUnreadable(zip.readBytes(path));
   return storedBytes?.every((byte, index) => byte === bytes[index]) ?? false;
 };

@@ -5,7 +5,13 @@ interface Splice extends XmlSpan {
   xml: string;
 }
 
-const SLICE_LENGTH = 64 * 1024;
+/** A span of the edited text, with the span of the original text that it replaces. */
+interface TextSlice {
+  text: string;
+  originalText: string;
+}
+
+const SLICE_LENGTH = 16 * 1024;
 
 /** Records edits as splices, so that a large part is never copied as a whole. */
 export class TextEditor {
@@ -44,36 +50,39 @@ export class TextEditor {
   }
 
   /** The edited text, in slices of roughly `SLICE_LENGTH` that never split a surrogate pair. */
-  *generateSlices(): Generator<string> {
-    let slice = '';
-    for (const piece of this.generatePieces()) {
-      slice += piece;
-      if (slice.length < SLICE_LENGTH) continue;
-      yield slice;
-      slice = '';
+  *generateSlices(): Generator<TextSlice> {
+    let text = '';
+    let start = 0;
+    for (const { xml, end } of this.generatePieces()) {
+      text += xml;
+      if (text.length < SLICE_LENGTH) continue;
+      yield { text, originalText: this.xml.slice(start, end) };
+      text = '';
+      start = end;
     }
-    yield slice;
+    yield { text, originalText: this.xml.slice(start) };
   }
 
-  private *generatePieces(): Generator<string> {
+  /** Covers the whole original text, in order. An unedited span is replaced by itself. */
+  private *generatePieces(): Generator<Splice> {
     const splices = [...this.insertions, ...this.replacementsByStart.values()];
     let offset = 0;
-    for (const { start, end, xml } of splices.sort((first, second) => first.start - second.start)) {
-      yield* this.generateOriginalPieces(offset, start);
-      yield xml;
-      offset = end;
+    for (const splice of splices.sort((first, second) => first.start - second.start)) {
+      yield* this.generateOriginalPieces(offset, splice.start);
+      yield splice;
+      offset = splice.end;
     }
     yield* this.generateOriginalPieces(offset, this.xml.length);
   }
 
-  private *generateOriginalPieces(start: number, end: number): Generator<string> {
+  private *generateOriginalPieces(start: number, end: number): Generator<Splice> {
     let offset = start;
     while (end - offset > SLICE_LENGTH) {
       const tagStart = this.xml.indexOf('<', offset + SLICE_LENGTH);
       if (tagStart < 0 || tagStart >= end) break;
-      yield this.xml.slice(offset, tagStart);
+      yield { start: offset, end: tagStart, xml: this.xml.slice(offset, tagStart) };
       offset = tagStart;
     }
-    yield this.xml.slice(offset, end);
+    yield { start: offset, end, xml: this.xml.slice(offset, end) };
   }
 }

@@ -128,8 +128,12 @@ export class OutputPackage {
 
   private async encodePart(path: string, part: PendingPart): Promise<OutputPart> {
     const editor = this.editors.get(path);
-    if (editor?.isChanged) return encodeTextPart(path, editor);
-    return part.kind === 'text' ? encodeTextPart(path, new TextEditor(part.text)) : part;
+    if (!editor?.isChanged) {
+      return part.kind === 'text' ? encodeTextPart(path, new TextEditor(part.text)) : part;
+    }
+    if (part.kind !== 'copied') return encodeTextPart(path, editor);
+    const sizeBytes = this.source.getEntry(part.sourcePath).uncompressedSize;
+    return encodeTextPart(path, editor, { path: part.sourcePath, sizeBytes });
   }
 
   /** Returns the spelling of `path` that the original file uses, if it has that part. */

@@ -1,29 +1,84 @@
 import { yieldWhenDue } from '@/helpers/task';
 
+import type { UnchangedRange } from '../../zip/blocks';
 import type { OutputPart } from '../../zip/writePackage';
 import type { TextEditor } from '../markup/TextEditor';
+
+/** The part of the opened package whose text an editor was created with. */
+interface OriginalPart {
+  path: string;
+  sizeBytes: number;
+}
+
+interface EncodedSlice {
+  bytes: Uint8Array;
+  originalSize: number;
+  isUnchanged: boolean;
+}
+
+interface Measurement {
+  size: number;
+  originalSize: number;
+  unchangedRanges: UnchangedRange[];
+}
 
 const DECLARED_ENCODING_PATTERN = /^(<\?xml[^>]*?\sencoding\s*=\s*["'])[^"']*/;
 
 /** A part that was read as UTF-16 is written as UTF-8, so its declaration changes too. */
-const encodeSlices = async (
-  editor: TextEditor,
-  consumeSlice?: (bytes: Uint8Array, offset: number) => void,
-): Promise<number> => {
+function* encodeSlices(editor: TextEditor): Generator<EncodedSlice> {
   const encoder = new TextEncoder();
-  let sizeBytes = 0;
+  let isFirstSlice = true;
   for (const slice of editor.generateSlices()) {
-    const bytes = encoder.encode(slice.replace(DECLARED_ENCODING_PATTERN, '$1UTF-8'));
-    consumeSlice?.(bytes, sizeBytes);
-    sizeBytes += bytes.length;
+    const text = isFirstSlice
+      ? slice.text.replace(DECLARED_ENCODING_PATTERN, '$1UTF-8')
+      : slice.text;
+    const bytes = encoder.encode(text);
+    const isUnchanged = text === slice.originalText;
+    const originalSize = (isUnchanged ? bytes : encoder.encode(slice.originalText)).length;
+    yield { bytes, originalSize, isUnchanged };
+    isFirstSlice = false;
+  }
+}
+
+const measureText = async (editor: TextEditor): Promise<Measurement> => {
+  let range: UnchangedRange = { originalOffset: 0, offset: 0, length: 0 };
+  const ranges = [range];
+  let size = 0;
+  let originalSize = 0;
+  for (const slice of encodeSlices(editor)) {
+    size += slice.bytes.length;
+    originalSize += slice.originalSize;
+    if (slice.isUnchanged) {
+      range.length += slice.bytes.length;
+    } else {
+      range = { originalOffset: originalSize, offset: size, length: 0 };
+      ranges.push(range);
+    }
     await yieldWhenDue();
   }
-  return sizeBytes;
+  return { size, originalSize, unchangedRanges: ranges.filter(({ length }) => length > 0) };
 };
 
 /** Encodes twice, first only to measure: that is cheap, and keeps one copy in memory, not two. */
-export const encodeTextPart = async (path: string, editor: TextEditor): Promise<OutputPart> => {
-  const bytes = new Uint8Array(await encodeSlices(editor));
-  await encodeSlices(editor, (slice, offset) => bytes.set(slice, offset));
-  return { kind: 'deflated', path, bytes };
+export const encodeTextPart = async (
+  path: string,
+  editor: TextEditor,
+  original?: OriginalPart,
+): Promise<OutputPart> => {
+  const measurement = await measureText(editor);
+  const bytes = new Uint8Array(measurement.size);
+  let offset = 0;
+  for (const slice of encodeSlices(editor)) {
+    bytes.set(slice.bytes, offset);
+    offset += slice.bytes.length;
+    await yieldWhenDue();
+  }
+  if (!original) return { kind: 'deflated', path, bytes };
+
+  const byteOrderMarkSize = original.sizeBytes - measurement.originalSize;
+  const unchangedRanges = measurement.unchangedRanges.map((range) => ({
+    ...range,
+    originalOffset: byteOrderMarkSize + range.originalOffset,
+  }));
+  return { kind: 'deflated', path, bytes, original: { path: original.path, unchangedRanges } };
 };
