@@ -73,14 +73,26 @@ export interface Track {
   end: number;
 }
 
+const findTrack = (axis: Axis, offset: number): Track => {
+  const index = findIndex(axis, offset);
+  return { index, start: getOffset(axis, index), end: getOffset(axis, index + 1) };
+};
+
+/** Searches only when the next index is hidden. */
+const findNextTrack = (axis: Axis, { index, end: start }: Track): Track => {
+  const end = getOffset(axis, index + 2);
+  return end > start ? { index: index + 1, start, end } : findTrack(axis, start);
+};
+
 /** The visible rows or columns that overlap the offsets from `start` up to `end`. */
 export const listTracks = (axis: Axis, start: number, end: number): Track[] => {
-  const tracks: Track[] = [];
   const boundedEnd = Math.min(end, getOffset(axis, axis.count));
-  for (let offset = Math.max(start, axis.origin); offset < boundedEnd;) {
-    const index = findIndex(axis, offset);
-    offset = getOffset(axis, index + 1);
-    tracks.push({ index, start: tracks.at(-1)?.end ?? getOffset(axis, index), end: offset });
+  if (Math.max(start, axis.origin) >= boundedEnd) return [];
+  let track = findTrack(axis, start);
+  const tracks = [track];
+  while (track.end < boundedEnd) {
+    track = findNextTrack(axis, track);
+    tracks.push(track);
   }
   return tracks;
 };

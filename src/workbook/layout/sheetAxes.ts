@@ -131,8 +131,10 @@ export const measureRows = (
   layout: SheetLayout,
   span: { top: number; bottom: number; fixedY: number },
 ): SheetLayout => {
-  const indexes = listTracks(layout.rows, span.top, span.bottom).map(({ index }) => index);
   const getHeight = (row: number): number => getRowHeight(layout.sheet, row);
+  const indexes = listTracks(layout.rows, span.top, span.bottom)
+    .filter(({ index, start, end }) => roundSize(getHeight(index)) !== end - start)
+    .map(({ index }) => index);
   const rows = correctSizes(layout.rows, indexes, getHeight, span.fixedY);
   // A row that became shorter brings further rows into the span.
   return rows === layout.rows ? layout : measureRows({ ...layout, rows }, span);
