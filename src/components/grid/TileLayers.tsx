@@ -9,7 +9,7 @@ import type { PaneScene } from '@/workbook/layout/scene';
 import type { TileContent } from '@/workbook/layout/tile';
 
 import { CellTextView } from './CellTextView';
-import { gridStyles } from './gridStyles';
+import { getFrameStyle, gridStyles } from './gridStyles';
 import { SheetLayer } from './SheetLayer';
 
 const COMMENT_MARKER_COLOR = '#dc2626';
@@ -57,9 +57,9 @@ const TileShapes = memo(function TileShapes({ tile }: TileProps): ReactNode {
 
 const TileTexts = memo(function TileTexts({ tile }: TileProps): ReactNode {
   if (tile.texts.length === 0) return null;
-  const { x, y } = getTileFrame(tile);
+  const frameStyle = getFrameStyle(getTileFrame(tile));
   return (
-    <View cssInterop={false} collapsable={false} style={[gridStyles.absolute, { left: x, top: y }]}>
+    <View cssInterop={false} collapsable={false} style={[gridStyles.absolute, frameStyle]}>
       {tile.texts.map((text) => (
         <CellTextView
           key={text.reference}

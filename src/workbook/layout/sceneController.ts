@@ -20,7 +20,11 @@ interface FrameLimits {
 
 /** Enough for a whole screen of most sheets, so that one appears at once. */
 const FULL_SCREEN_LIMITS: FrameLimits = { maxRowCount: 128, maxViewCount: 260, layoutBudgetMs: 16 };
-const SCROLLING_LIMITS: FrameLimits = { maxRowCount: 12, maxViewCount: 160, layoutBudgetMs: 1 };
+/** One tile that is full of text, or a few sparse ones. */
+const SCROLLING_LIMITS: FrameLimits = { maxRowCount: 12, maxViewCount: 16, layoutBudgetMs: 1 };
+
+/** An update runs after this long even if the thread is never idle. */
+const IDLE_TIMEOUT_MS = 100;
 
 /** The first tile is always within the budget, so that a slow device also makes progress. */
 const startFrameBudget = ({
@@ -41,7 +45,7 @@ type SceneListener = (isUrgent: boolean) => void;
 export class SceneController {
   private scene: Scene;
   private readonly listeners = new Set<SceneListener>();
-  private frameRequestId: number | null = null;
+  private isUpdateRequested = false;
   private readonly velocityTracker: VelocityTracker;
   private hasBlankArea = true;
   private renderedScene: Scene | null = null;
@@ -99,13 +103,20 @@ export class SceneController {
     return getRevealingViewport({ ...view, metrics }, range);
   }
 
+  /** At most one update in a frame, after the touches, renders and paints that are waiting. */
   private requestUpdate(): void {
-    this.frameRequestId ??= requestAnimationFrame(() => {
-      this.frameRequestId = null;
-      if (this.listeners.size === 0) return;
-      if (this.renderedScene === this.scene) this.applyChanges();
-      else this.requestUpdate();
-    });
+    if (this.isUpdateRequested) return;
+    this.isUpdateRequested = true;
+    requestAnimationFrame(() =>
+      requestIdleCallback(() => this.runRequestedUpdate(), { timeout: IDLE_TIMEOUT_MS }),
+    );
+  }
+
+  private runRequestedUpdate(): void {
+    this.isUpdateRequested = false;
+    if (this.listeners.size === 0) return;
+    if (this.renderedScene === this.scene) this.applyChanges();
+    else this.requestUpdate();
   }
 
   private applyChanges(changes?: Partial<SceneState>): void {
