@@ -4,6 +4,7 @@ import './compatibilityClick';
 import './inputFocus';
 import './textInputState';
 import './browserBackButton';
+import './taskScheduler';
 
 import { registerApp } from '@/registerApp';
 

@@ -11,7 +11,8 @@ export class TaskCanceledError extends Error {
   }
 }
 
-const TIME_SLICE_MS = 40;
+/** Under a frame, so that the grid keeps mounting tiles while a picture is extracted. */
+const TIME_SLICE_MS = 10;
 
 type TaskScheduler = (resumeTask: () => void) => unknown;
 

@@ -16,8 +16,8 @@ interface EntryContent {
   boundaries: BlockBoundary[];
 }
 
-/** Takes about 25 ms without a JIT. */
-const STEP_BYTES = 256 * 1024;
+/** Takes 5 to 15 ms without a JIT. */
+const STEP_BYTES = 64 * 1024;
 
 /** Receives whatever an entry inflates to beyond its declared size. */
 const overflowBuffer = new Uint8Array(STEP_BYTES);
