@@ -20,6 +20,6 @@ body {
 }
 
 /* A clipping view cannot scroll on a phone. A browser scrolls a bottom sheet's to reveal a control. */
-[style*='overflow: hidden'] {
+[data-testid='bottom-sheet'] > div {
   overflow: clip !important;
 }

@@ -56,7 +56,7 @@ export const BottomSheetScreen = ({
     : { marginHorizontal: Math.max((window.width - MAX_WIDTH) / 2, 0) };
 
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView testID="bottom-sheet">
       <Pressable
         role="button"
         aria-label="Close"
