@@ -8,11 +8,15 @@ import type { ChecksumPoint } from './checksum';
 /** How far back a block can refer to earlier content. */
 export const WINDOW_BYTES = 32 * 1024;
 
-/** A position between two blocks. `offset` and `checksum` describe the content before it. */
-export interface BlockBoundary extends ChecksumPoint {
+/** A position between two blocks. */
+export interface BlockPosition {
+  /** In the inflated content. */
+  offset: number;
   /** In the compressed stream, whose bytes are filled from the lowest bit. */
   bitOffset: number;
 }
+
+export type BlockBoundary = BlockPosition & ChecksumPoint;
 
 /** `length` bytes that are at `originalOffset` in the original content and at `offset` after editing. */
 export interface UnchangedRange {

@@ -1,26 +1,22 @@
 import { type TaskOptions, yieldWhenDue } from '@/helpers/task';
 import { FileLimitError, MAX_PART_BYTES, UnsupportedFileError } from '@/workbook/fileErrors';
 
-import { type BlockBoundary, WINDOW_BYTES } from './blocks';
-import { updateChecksum } from './checksum';
-import { splitBytes } from './chunks';
+import { type BlockPosition, WINDOW_BYTES } from './blocks';
 import type { ZipEntry } from './entries';
 import { Inflater } from './Inflater';
 
-interface EntryContent {
+export interface EntryContent {
   bytes: Uint8Array;
-  /** The real size and checksum, which differ from the declared ones in a damaged entry. */
-  sizeBytes: number;
-  checksum: number;
   /** In ascending order, and at least `WINDOW_BYTES` apart. Empty for a stored entry. */
-  boundaries: BlockBoundary[];
+  blockPositions: BlockPosition[];
 }
 
-/** Takes 5 to 15 ms without a JIT. */
-const STEP_BYTES = 64 * 1024;
+const MAX_STEP_OUTPUT_BYTES = 256 * 1024;
+/** Far more than the start of any real part takes. It bounds the time of `readEntryStart`. */
+const MAX_START_INPUT_BYTES = 64 * 1024;
 
 /** Receives whatever an entry inflates to beyond its declared size. */
-const overflowBuffer = new Uint8Array(STEP_BYTES);
+const overflowBuffer = new Uint8Array(MAX_STEP_OUTPUT_BYTES);
 
 const checkPartSize = ({ zipObject }: ZipEntry, sizeBytes: number): void => {
   if (sizeBytes <= MAX_PART_BYTES) return;
@@ -28,18 +24,10 @@ const checkPartSize = ({ zipObject }: ZipEntry, sizeBytes: number): void => {
   throw new FileLimitError('partSize', message);
 };
 
-const copyStoredEntry = async (
-  { compressedBytes }: ZipEntry,
-  { onProgress, signal }: TaskOptions,
-): Promise<EntryContent> => {
-  const bytes = new Uint8Array(compressedBytes);
-  let checksum = 0;
-  for (const chunk of splitBytes(bytes, STEP_BYTES)) {
-    checksum = updateChecksum(checksum, chunk);
-    onProgress?.((chunk.byteOffset + chunk.length) / bytes.length);
-    await yieldWhenDue(signal);
-  }
-  return { bytes, sizeBytes: bytes.length, checksum, boundaries: [] };
+const checkDeclaredSize = ({ zipObject, uncompressedSize }: ZipEntry, sizeBytes: number): void => {
+  if (sizeBytes === uncompressedSize) return;
+  const message = `part ${zipObject.name} has ${sizeBytes} bytes, not uncompressedSize ${uncompressedSize}`;
+  throw new UnsupportedFileError(message);
 };
 
 const inflateEntry = async (
@@ -48,18 +36,14 @@ const inflateEntry = async (
 ): Promise<EntryContent> => {
   const inflater = new Inflater(entry.compressedBytes);
   const bytes = new Uint8Array(entry.uncompressedSize);
-  const boundaries: BlockBoundary[] = [];
+  const blockPositions: BlockPosition[] = [];
   let offset = 0;
-  let checksum = 0;
   while (!inflater.isFinished) {
-    const chunk = inflater.inflateInto(
-      offset < bytes.length ? bytes.subarray(offset, offset + STEP_BYTES) : overflowBuffer,
-    );
-    offset += chunk.length;
-    checksum = updateChecksum(checksum, chunk);
+    const output = bytes.subarray(offset, offset + MAX_STEP_OUTPUT_BYTES);
+    offset += inflater.inflateInto(output.length > 0 ? output : overflowBuffer);
     const { bitOffset, isBetweenBlocks } = inflater;
-    if (isBetweenBlocks && offset - (boundaries.at(-1)?.offset ?? 0) >= WINDOW_BYTES) {
-      boundaries.push({ bitOffset, offset, checksum });
+    if (isBetweenBlocks && offset - (blockPositions.at(-1)?.offset ?? 0) >= WINDOW_BYTES) {
+      blockPositions.push({ bitOffset, offset });
     }
     const fraction = Math.ceil(bitOffset / 8) / entry.compressedBytes.length;
     // The declared size is false. Extrapolating the real one stops a zip bomb early.
@@ -67,29 +51,26 @@ const inflateEntry = async (
     onProgress?.(fraction);
     await yieldWhenDue(signal);
   }
-  return { bytes, sizeBytes: offset, checksum, boundaries };
+  checkDeclaredSize(entry, offset);
+  return { bytes, blockPositions };
 };
 
-/** Returns a new array, verified against the size and checksum that `entry` declares. */
+/** Returns a new array of the size that `entry` declares. Its checksum is not verified. */
 export const readEntry = async (entry: ZipEntry, options: TaskOptions): Promise<EntryContent> => {
   checkPartSize(entry, entry.uncompressedSize);
-  const readContent = entry.isDeflated ? inflateEntry : copyStoredEntry;
-  const content = await readContent(entry, options);
-  if (content.checksum !== entry.checksum || content.sizeBytes !== entry.uncompressedSize) {
-    const message = `part ${entry.zipObject.name} does not match its CRC-32 or uncompressedSize`;
-    throw new UnsupportedFileError(message);
-  }
-  return content;
+  if (entry.isDeflated) return inflateEntry(entry, options);
+  checkDeclaredSize(entry, entry.compressedBytes.length);
+  return { bytes: new Uint8Array(entry.compressedBytes), blockPositions: [] };
 };
 
 /** Returns the first `maxLength` bytes of `entry`, unverified. */
 export const readEntryStart = (entry: ZipEntry, maxLength: number): Uint8Array => {
   if (!entry.isDeflated) return entry.compressedBytes.subarray(0, maxLength);
-  const inflater = new Inflater(entry.compressedBytes.subarray(0, STEP_BYTES));
+  const inflater = new Inflater(entry.compressedBytes.subarray(0, MAX_START_INPUT_BYTES));
   const bytes = new Uint8Array(maxLength);
   let length = 0;
   while (length < maxLength && !inflater.isFinished) {
-    length += inflater.inflateInto(bytes.subarray(length)).length;
+    length += inflater.inflateInto(bytes.subarray(length));
   }
   return bytes.subarray(0, length);
 };

@@ -8,7 +8,10 @@ import { parseXmlDocument, type XmlElement } from '../xml/tree';
 import type { BlockBoundary } from './blocks';
 import { loadEntries, type ZipEntry } from './entries';
 import { readEntry, readEntryStart } from './readEntry';
+import { verifyChecksum } from './verifyChecksum';
 
+/** The share of reading a part's text that inflating takes. The rest is its checksum. */
+const INFLATE_SHARE = 0.625;
 const TEXT_START_BYTES = 16 * 1024;
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
@@ -48,16 +51,24 @@ export class ZipPackage {
     return this.boundariesByEntry.get(this.getEntry(path)) ?? [];
   }
 
-  async readBytes(path: string, options: TaskOptions = {}): Promise<Uint8Array> {
-    return (await readEntry(this.getEntry(path), options)).bytes;
+  /** Skips the checksum, which would delay every picture. A save copies these parts unread. */
+  async readBytes(path: string): Promise<Uint8Array> {
+    return (await readEntry(this.getEntry(path), {})).bytes;
   }
 
-  async readText(path: string, options: TaskOptions = {}): Promise<string> {
+  async readText(path: string, { onProgress, signal }: TaskOptions = {}): Promise<string> {
     const entry = this.getEntry(path);
-    const { bytes, boundaries } = await readEntry(entry, options);
-    const text = legacyHookDecode(bytes);
-    if (isExactUtf8(bytes, text)) this.boundariesByEntry.set(entry, boundaries);
-    await yieldWhenDue(options.signal);
+    const content = await readEntry(entry, {
+      onProgress: (fraction) => onProgress?.(fraction * INFLATE_SHARE),
+      signal,
+    });
+    const boundaries = await verifyChecksum(entry, content, {
+      onProgress: (fraction) => onProgress?.(INFLATE_SHARE + fraction * (1 - INFLATE_SHARE)),
+      signal,
+    });
+    const text = legacyHookDecode(content.bytes);
+    if (isExactUtf8(content.bytes, text)) this.boundariesByEntry.set(entry, boundaries);
+    await yieldWhenDue(signal);
     return text;
   }
 
