@@ -1,4 +1,6 @@
+import omit from 'lodash/omit';
 import type { ReactNode } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useDialogStore } from '@/stores/dialog.store';
 import { type ProgressTask, useProgressStore } from '@/stores/progress.store';
@@ -14,7 +16,17 @@ import { useIsDelayOver } from './useIsDelayOver';
 /** A task that finishes sooner shows no dialog. */
 const DIALOG_DELAY_MS = 300;
 
-const ProgressOverlay = ({ title, detail, fraction, onCancel }: ProgressTask): ReactNode => {
+/** The only part of the dialog that renders for each new fraction. */
+const TaskProgressBar = ({ title }: Pick<ProgressTask, 'title'>): ReactNode => {
+  const fraction = useProgressStore((state) => state.task?.fraction ?? 1);
+  return <ProgressBar label={title} fraction={fraction} />;
+};
+
+const ProgressOverlay = ({
+  title,
+  detail,
+  onCancel,
+}: Omit<ProgressTask, 'fraction'>): ReactNode => {
   const isDelayOver = useIsDelayOver(DIALOG_DELAY_MS);
   useBackButton(true, () => onCancel?.());
 
@@ -22,7 +34,7 @@ const ProgressOverlay = ({ title, detail, fraction, onCancel }: ProgressTask): R
   return (
     <DialogCard>
       <Heading title={title} subtitle={detail} />
-      <ProgressBar label={title} fraction={fraction} />
+      <TaskProgressBar title={title} />
       {onCancel && <Button label="Cancel" onPress={onCancel} style={{ marginTop: 6 }} />}
     </DialogCard>
   );
@@ -30,7 +42,7 @@ const ProgressOverlay = ({ title, detail, fraction, onCancel }: ProgressTask): R
 
 /** Blocks input during `runWithProgress`, except while the task waits for the answer to a dialog. */
 export const ProgressHost = (): ReactNode => {
-  const task = useProgressStore((state) => state.task);
+  const task = useProgressStore(useShallow((state) => state.task && omit(state.task, 'fraction')));
   const isDialogOpen = useDialogStore((state) => state.pendingDialogs.length > 0);
   return task && !isDialogOpen && <ProgressOverlay {...task} />;
 };
