@@ -15,7 +15,7 @@ interface ScrollState {
 /** About one tile in each frame. That is five screens a second of default cells at 100% zoom. */
 const MAX_CELLS_PER_SECOND = 1000;
 /** Faster than this, a picture would leave the screen about as soon as it had loaded. */
-const MAX_PICTURE_SCREENS_PER_SECOND = 3;
+const MAX_PICTURE_SCREENS_PER_SECOND = 1;
 
 const getScreensPerSecond = ({ frame: { size }, viewport, velocity }: ScrollState): number =>
   velocity
