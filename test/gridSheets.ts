@@ -36,7 +36,7 @@ export const createSceneInput = (sheet: Sheet, viewport?: Partial<Viewport>): Sc
   pixelRatio: 1,
   isPinching: false,
   velocity: null,
-  maxRowCount: Infinity,
+  canParseRow: () => true,
   canCreateViews: () => true,
 });
 

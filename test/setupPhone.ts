@@ -12,9 +12,6 @@ jest.mock('react-native-reanimated/mock', () =>
 
 setUpTests();
 
-// On a phone, a native module provides this global.
-Object.assign(globalThis, { requestIdleCallback: (callback: () => void) => setTimeout(callback) });
-
 // The test renderer has no native handles, which the bottom sheet reports on every mount.
 const MISSING_HANDLE_WARNING = "Couldn't find the scrollable node handle id!";
 const printWarning = globalThis.console.warn.bind(globalThis.console);

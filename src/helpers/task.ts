@@ -17,15 +17,18 @@ const TIME_SLICE_MS = 10;
 type TaskScheduler = (resumeTask: () => void) => unknown;
 
 let timeSliceStartMs = Date.now();
-let scheduleTask: TaskScheduler = (resumeTask) => setTimeout(resumeTask, 0);
+let taskScheduler: TaskScheduler = (resumeTask) => setTimeout(resumeTask, 0);
 
-/** Sets how `yieldToUi` resumes a task. `scheduler` must not use a microtask. */
+/** Sets how `scheduleIdleTask` defers a task. `scheduler` must not use a microtask. */
 export const setTaskScheduler = (scheduler: TaskScheduler): void => {
-  scheduleTask = scheduler;
+  taskScheduler = scheduler;
 };
 
+/** Runs `task` after the touches and renders that are waiting. */
+export const scheduleIdleTask = (task: () => void): void => void taskScheduler(task);
+
 export const yieldToUi = async (): Promise<void> => {
-  await new Promise<void>((resolve) => scheduleTask(resolve));
+  await new Promise<void>(scheduleIdleTask);
   timeSliceStartMs = Date.now();
 };
 

@@ -106,10 +106,10 @@ describe('flings', () => {
     expect(getRowCells).not.toHaveBeenCalled();
   });
 
-  it('parses at most maxRowCount rows in one update', async () => {
+  it('parses only the rows that canParseRow allows', async () => {
     const input = createSceneInput(await buildSheet(defineDenseSheet(100, 12)));
     const getRowCells = jest.spyOn(getCellSource(input.layout.sheet), 'getRowCells');
-    updateScene(undefined, { ...input, maxRowCount: 3 });
+    updateScene(undefined, { ...input, canParseRow: (rowCount) => rowCount < 3 });
     expect(new Set(getRowCells.mock.calls.flat())).toEqual(new Set([0, 1, 2]));
   });
 

@@ -3,6 +3,7 @@ import isEqual from 'lodash/isEqual';
 import { isShallowEqual } from '@/helpers/isShallowEqual';
 
 import type { MediaReference, Rectangle } from '../drawing';
+import type { FrameBudget } from './frameBudget';
 import { computeGridMetrics, type GridFrame } from './gridMetrics';
 import { getPaneLayout, listPaneViews, type PaneView } from './panes';
 import { extendTiledRows, listBandIndexes, type RowSpan } from './placeholders';
@@ -50,15 +51,12 @@ export interface Scene extends SceneGeometry {
   panes: readonly PaneScene[];
 }
 
-export interface SceneInput extends Pick<TileContext, 'layout' | 'staleCells' | 'pixelRatio'> {
+export interface SceneInput
+  extends FrameBudget, Pick<TileContext, 'layout' | 'staleCells' | 'pixelRatio'> {
   frame: GridFrame;
   viewport: Viewport;
   isPinching: boolean;
   velocity: TileRequest['velocity'];
-  /** How many rows this update may parse. */
-  maxRowCount: number;
-  /** Asked before each new tile, with the number of views that this update has created. */
-  canCreateViews: ViewBudget['canCreateViews'];
 }
 
 /** How far a transform may scale the views before they are laid out again. */
@@ -142,7 +140,7 @@ export const updateScene = (
   const zoom = chooseZoom(input, previous?.zoom);
   const measuredLayout = isTooFastToRead(input)
     ? null
-    : measureMountedRows(input, input.maxRowCount);
+    : measureMountedRows(input, input.canParseRow);
   const layout = measuredLayout ?? input.layout;
   const metrics = reuseIfEqual(
     computeGridMetrics(layout, input.frame, input.viewport),

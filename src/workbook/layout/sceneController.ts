@@ -1,5 +1,13 @@
+import { scheduleIdleTask } from '@/helpers/task';
+
 import type { Range } from '../range';
 import type { Sheet } from '../workbook';
+import {
+  type FrameBudget,
+  FULL_SCREEN_LIMITS,
+  SCROLLING_LIMITS,
+  startFrameBudget,
+} from './frameBudget';
 import { computeGridMetrics, type GridFrame } from './gridMetrics';
 import type { GridView } from './hitTest';
 import { getRevealingViewport } from './reveal';
@@ -8,35 +16,7 @@ import { getRangeBounds, measureRows, updateSheetLayout } from './sheetAxes';
 import { VelocityTracker } from './velocityTracker';
 import type { Viewport } from './viewport';
 
-type FrameBudget = Pick<SceneInput, 'maxRowCount' | 'canCreateViews'>;
 type SceneState = Omit<SceneInput, 'velocity' | keyof FrameBudget>;
-
-interface FrameLimits {
-  maxRowCount: number;
-  maxViewCount: number;
-  /** For parsing rows and laying out tiles. Mounting and painting them takes about six times as long. */
-  layoutBudgetMs: number;
-}
-
-/** Enough for a whole screen of most sheets, so that one appears at once. */
-const FULL_SCREEN_LIMITS: FrameLimits = { maxRowCount: 128, maxViewCount: 260, layoutBudgetMs: 16 };
-/** One tile that is full of text, or a few sparse ones. */
-const SCROLLING_LIMITS: FrameLimits = { maxRowCount: 12, maxViewCount: 16, layoutBudgetMs: 1 };
-
-/** An update runs after this long even if the thread is never idle. */
-const IDLE_TIMEOUT_MS = 100;
-
-/** The first tile is always within the budget, so that a slow device also makes progress. */
-const startFrameBudget = ({
-  maxRowCount,
-  maxViewCount,
-  layoutBudgetMs,
-}: FrameLimits): FrameBudget => {
-  const deadlineMs = performance.now() + layoutBudgetMs;
-  const canCreateViews = (viewCount: number): boolean =>
-    viewCount === 0 || (viewCount < maxViewCount && performance.now() < deadlineMs);
-  return { maxRowCount, canCreateViews };
-};
 
 /** `isUrgent` is true for an edit or a resize, and false for what scrolling brings into view. */
 type SceneListener = (isUrgent: boolean) => void;
@@ -107,9 +87,7 @@ export class SceneController {
   private requestUpdate(): void {
     if (this.isUpdateRequested) return;
     this.isUpdateRequested = true;
-    requestAnimationFrame(() =>
-      requestIdleCallback(() => this.runRequestedUpdate(), { timeout: IDLE_TIMEOUT_MS }),
-    );
+    requestAnimationFrame(() => scheduleIdleTask(() => this.runRequestedUpdate()));
   }
 
   private runRequestedUpdate(): void {

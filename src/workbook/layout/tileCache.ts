@@ -5,6 +5,7 @@ import uniqBy from 'lodash/uniqBy';
 import type { MediaReference } from '../drawing';
 import { getPictures } from '../pictures';
 import { findDrawingsInBounds } from './drawingBounds';
+import type { FrameBudget } from './frameBudget';
 import type { PaneView } from './panes';
 import { intersectRectangles, type Point } from './rectangle';
 import { buildTile, type Tile, type TileContent } from './tile';
@@ -15,8 +16,7 @@ import type { PositionedText, TileContext } from './tileTexts';
 export type TileCache = ReadonlyMap<string, Tile>;
 
 /** Counted in views, and shared by all panes: `updateTileCache` adds what it uses. */
-export interface ViewBudget {
-  canCreateViews: (createdViewCount: number) => boolean;
+export interface ViewBudget extends Pick<FrameBudget, 'canCreateViews'> {
   createdViewCount: number;
   mountedViewCount: number;
   /** Set when a tile had to be left for a later frame. */
