@@ -67,6 +67,19 @@ it('reuses the compressed bytes of a copied part', async () => {
   );
 });
 
+it('keeps the bytes of entry names in a legacy code page', async () => {
+  const encodeFileName = (name: string): string => name.replace('A', '\x8e').replace('B', '\x90');
+  const zip = new JSZip().file('A.png', 'first').file('B.png', 'second');
+  const source = await openPackage(await zip.generateAsync({ type: 'uint8array', encodeFileName }));
+  const archive = await writeArchive(
+    source,
+    source.partPaths.map((path) => ({ kind: 'copied', path, sourcePath: path })),
+  );
+  expect(new Set(archive.toString('latin1').match(/.\.png/g))).toEqual(
+    new Set(['\x8e.png', '\x90.png']),
+  );
+});
+
 it('writes the same archive again from one source', async () => {
   const source = await openSource();
   const firstArchive = await writeArchive(source, [COPIED_SHEET]);
