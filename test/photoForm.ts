@@ -1,4 +1,5 @@
 import ExcelJS from 'exceljs';
+import JSZip from 'jszip';
 
 import { createOrientedJpeg } from './createJpeg';
 
@@ -22,4 +23,15 @@ export const buildPhotoForm = async (options: PhotoFormOptions = {}): Promise<Ui
   }
   if (options.isProtected) await sheet.protect('secret', { objects: false, spinCount: 1 });
   return new Uint8Array(await workbook.xlsx.writeBuffer());
+};
+
+/** The form with another program's picture in B2: its left half, turned by 90°. */
+export const buildRotatedPictureForm = async (): Promise<Uint8Array> => {
+  const zip = await JSZip.loadAsync(await buildPhotoForm({ pictureRange: 'B2:B2' }));
+  const path = 'xl/drawings/drawing1.xml';
+  const xml = (await zip.file(path)?.async('string')) ?? '';
+  const editedXml = xml
+    .replace('<a:stretch>', '<a:srcRect r="50000"/><a:stretch>')
+    .replace('<a:xfrm>', '<a:xfrm rot="5400000">');
+  return zip.file(path, editedXml).generateAsync({ type: 'uint8array' });
 };

@@ -4,9 +4,8 @@ import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { FULL_SIZE_MAX_SIDE } from '@/actions/photos/thumbnails';
 import { IconButton } from '@/components/IconButton';
-import { MediaThumbnail } from '@/components/photos/MediaThumbnail';
+import { FullSizePicture } from '@/components/photos/FullSizePicture';
 import { PictureHeading } from '@/components/photos/PictureHeading';
 import { useRoutePicture } from '@/components/photos/useRoutePicture';
 
@@ -33,11 +32,7 @@ export const ViewerScreen = (): ReactNode => {
       <View className={`flex-1 overflow-hidden ${backgroundClassName}`}>
         <Zoomable maxScale={MAX_SCALE} isDoubleTapEnabled>
           <View accessible role="img" aria-label="Full-screen photo" className="flex-1">
-            <MediaThumbnail
-              media={picture.media}
-              maxSide={FULL_SIZE_MAX_SIDE}
-              contentFit="contain"
-            />
+            <FullSizePicture picture={picture} />
           </View>
         </Zoomable>
       </View>

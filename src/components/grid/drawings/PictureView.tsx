@@ -3,10 +3,10 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import type { MediaReference, Picture, Rectangle, Size } from '@/workbook/drawing';
-import { getUncroppedBounds, getUnrotatedSize } from '@/workbook/layout/drawingBounds';
 import type { CellPosition } from '@/workbook/range';
 import { formatCellReference } from '@/workbook/reference';
 
+import { getPictureStyles } from '../../photos/pictureStyles';
 import { useThumbnailUri } from '../../photos/useThumbnailUri';
 import { useGridContext } from '../GridContext';
 import { ACTIVATE_ACTIONS, getFrameStyle, gridStyles } from '../gridStyles';
@@ -27,27 +27,11 @@ interface FloatingImageProps {
 }
 
 const FloatingImage = ({ uri, picture, size }: FloatingImageProps): ReactNode => {
-  const { rotation = 0, isFlippedHorizontally, isFlippedVertically, crop } = picture;
   const scale = Math.max(size.width, size.height, MAX_LAYOUT_SIDE) / MAX_LAYOUT_SIDE;
-  const scaledSize = { width: size.width / scale, height: size.height / scale };
-  const { width, height } = getUnrotatedSize(scaledSize, rotation);
-  const frame = { x: (size.width - width) / 2, y: (size.height - height) / 2, width, height };
-  const transform = [
-    { rotate: `${rotation}deg` },
-    { scaleX: isFlippedHorizontally ? -scale : scale },
-    { scaleY: isFlippedVertically ? -scale : scale },
-  ];
-  const imageStyle = crop
-    ? getFrameStyle(getUncroppedBounds(frame, crop))
-    : StyleSheet.absoluteFill;
+  const { frameStyle, imageStyle } = getPictureStyles(picture, size, scale);
   return (
-    <View className="absolute overflow-hidden" style={{ ...getFrameStyle(frame), transform }}>
-      <Image
-        {...IMAGE_PROPS}
-        source={uri}
-        contentFit="fill"
-        style={[gridStyles.absolute, imageStyle]}
-      />
+    <View style={frameStyle}>
+      <Image {...IMAGE_PROPS} source={uri} contentFit="fill" style={imageStyle} />
     </View>
   );
 };
