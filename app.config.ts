@@ -1,10 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
+import xlsxFileType from './src/services/xlsxFileType.json';
 import { colors } from './src/theme/tokens.json';
 
 const APPLICATION_ID = 'app.cellshot';
-const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const CAMERA_USAGE = 'Cellshot uses the camera to take the photos you put in your sheet.';
 const PHOTOS_USAGE = 'Cellshot adds only the photos you choose to your sheet.';
 
@@ -50,7 +50,7 @@ const createConfig = (): ExpoConfig => ({
           CFBundleTypeName: 'Excel workbook',
           CFBundleTypeRole: 'Editor',
           LSHandlerRank: 'Alternate',
-          LSItemContentTypes: ['org.openxmlformats.spreadsheetml.sheet'],
+          LSItemContentTypes: [xlsxFileType.uniformTypeIdentifier],
         },
       ],
     },
@@ -69,7 +69,7 @@ const createConfig = (): ExpoConfig => ({
       {
         action: 'VIEW',
         category: ['DEFAULT'],
-        data: [{ scheme: 'content', mimeType: XLSX_MIME_TYPE }],
+        data: [{ scheme: 'content', mimeType: xlsxFileType.mimeType }],
       },
     ],
   },

@@ -3,8 +3,9 @@ import { z } from 'zod';
 import type { TaskOptions } from '@/helpers/task';
 
 import type { DocumentTargetService } from './documentTarget';
+import xlsxFileType from './xlsxFileType.json';
 
-export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+export const XLSX_MIME_TYPE = xlsxFileType.mimeType;
 
 /**
  * - `writable`: `uri` is the user's file, and it can be overwritten safely.
