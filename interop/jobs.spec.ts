@@ -63,19 +63,27 @@ for (const [fileName, references] of Object.entries(TARGETS_BY_FILE_NAME)) {
   });
 }
 
-test("a new day's report shows in LibreOffice beside the unchanged earlier day", async ({
-  page,
-}) => {
-  const originalSheets = await inspectWorkbook(readFixture('daily_report.xlsx'));
+test.describe("a new day's report in LibreOffice", () => {
+  const inspectOriginal = () => inspectWorkbook(readFixture('daily_report.xlsx'));
 
-  const [copy, ...otherSheets] = await inspectWorkbook(await fillDailyReport(page));
-
-  expect(copy).toMatchObject({
-    name: '8 Jan',
-    printRanges: "'8 Jan'.A1:'8 Jan'.Y42",
-    texts: { S8: '53.5' },
+  test('has its own name, print range and total', async ({ page }) => {
+    const [copy] = await inspectWorkbook(await fillDailyReport(page));
+    expect(copy).toMatchObject({
+      name: '8 Jan',
+      printRanges: "'8 Jan'.A1:'8 Jan'.Y42",
+      texts: { S8: '53.5' },
+    });
   });
-  expect(copy?.pictures[0]).toEqual(originalSheets[0]?.pictures[0]);
-  expect(listPhotos(copy)).toHaveLength(6);
-  expect(otherSheets).toEqual(originalSheets);
+
+  test('has the logo and the six new photos', async ({ page }) => {
+    const [original] = await inspectOriginal();
+    const [copy] = await inspectWorkbook(await fillDailyReport(page));
+    expect(copy?.pictures[0]).toEqual(original?.pictures[0]);
+    expect(listPhotos(copy)).toHaveLength(6);
+  });
+
+  test('leaves the earlier day unchanged', async ({ page }) => {
+    const [, ...otherSheets] = await inspectWorkbook(await fillDailyReport(page));
+    expect(otherSheets).toEqual(await inspectOriginal());
+  });
 });
