@@ -1,9 +1,7 @@
 import { setTaskScheduler } from '@/helpers/task';
 import { registerApp } from '@/registerApp';
 import { createDeviceServices } from '@/services/device.service';
+import { createTaskScheduler } from '@/services/taskScheduler.service';
 
-// Android stops timers in the background, which would leave an overwritten file half written until
-// the user returns. Idle callbacks keep running.
-setTaskScheduler(requestIdleCallback);
-
+setTaskScheduler(createTaskScheduler());
 registerApp(createDeviceServices());

@@ -14,7 +14,7 @@ export class TaskCanceledError extends Error {
 /** Under a frame, so that the grid keeps mounting tiles while a picture is extracted. */
 const TIME_SLICE_MS = 10;
 
-type TaskScheduler = (resumeTask: () => void) => unknown;
+export type TaskScheduler = (resumeTask: () => void) => unknown;
 
 let timeSliceStartMs = Date.now();
 let taskScheduler: TaskScheduler = (resumeTask) => setTimeout(resumeTask, 0);
