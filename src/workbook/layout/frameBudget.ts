@@ -4,10 +4,11 @@ export interface FrameBudget {
   canCreateViews: (createdViewCount: number) => boolean;
 }
 
+/** Both times count from the start of the update, so a slow parse leaves time for one tile only. */
 interface FrameLimits {
   /** A limit in time, because a row can have one cell or thousands. */
   parseBudgetMs: number;
-  /** For parsing rows and laying out tiles. Mounting and painting them takes about six times as long. */
+  /** Mounting and painting a tile takes about six times as long as laying it out. */
   layoutBudgetMs: number;
   maxViewCount: number;
 }

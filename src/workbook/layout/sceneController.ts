@@ -1,3 +1,5 @@
+import once from 'lodash/once';
+
 import { scheduleIdleTask } from '@/helpers/task';
 
 import type { Range } from '../range';
@@ -87,7 +89,12 @@ export class SceneController {
   private requestUpdate(): void {
     if (this.isUpdateRequested) return;
     this.isUpdateRequested = true;
-    requestAnimationFrame(() => scheduleIdleTask(() => this.runRequestedUpdate()));
+    const runUpdate = once(() => this.runRequestedUpdate());
+    requestAnimationFrame(() => {
+      scheduleIdleTask(runUpdate);
+      // A thread that is never idle, as during a drag on a slow phone, must still mount tiles.
+      requestAnimationFrame(runUpdate);
+    });
   }
 
   private runRequestedUpdate(): void {
