@@ -31,7 +31,7 @@ export interface BlockRun {
   length: number;
   start: BlockBoundary;
   end: BlockBoundary;
-  /** The first and the last byte can include bits of the neighboring blocks. */
+  /** More than two, as boundaries are a window apart. The first and last include neighboring bits. */
   compressedBytes: Uint8Array;
 }
 
@@ -81,6 +81,7 @@ const getLowBitMask = (bitCount: number): number => (1 << bitCount) - 1;
 export const encodeRun = ({ start, end, compressedBytes }: BlockRun): Uint8Array[] => {
   const startBit = start.bitOffset % 8;
   const endBit = end.bitOffset % 8;
+  // Block `index` starts at bit `2 * index` of byte `index`, and all of its later bits are zero.
   const fixedBlocks = Array.from(
     { length: startBit / FIXED_BLOCK_BIT_SHIFT },
     (_, index) => EMPTY_FIXED_BLOCK << (index * FIXED_BLOCK_BIT_SHIFT),

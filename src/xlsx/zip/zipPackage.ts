@@ -19,7 +19,7 @@ const REPLACEMENT_CHARACTER = '\uFFFD';
 const isExactUtf8 = (bytes: Uint8Array, text: string): boolean =>
   (getBOMEncoding(bytes) ?? 'utf-8') === 'utf-8' && !text.includes(REPLACEMENT_CHARACTER);
 
-/** An opened package. It is immutable, and inflates a part on each request. */
+/** An opened package. Its content never changes, and it inflates a part on each request. */
 export class ZipPackage {
   /** In archive order, with forward slashes and no leading slash. */
   readonly partPaths: readonly string[];
@@ -51,7 +51,7 @@ export class ZipPackage {
     return this.boundariesByEntry.get(this.getEntry(path)) ?? [];
   }
 
-  /** Skips the checksum, which would delay every picture. A save copies these parts unread. */
+  /** Skips the checksum, which would delay every picture. A damaged one shows as far as it decodes. */
   async readBytes(path: string): Promise<Uint8Array> {
     return (await readEntry(this.getEntry(path), {})).bytes;
   }

@@ -27,10 +27,6 @@ export class TextEditor {
     return this.replacementsByStart.size > 0 || this.insertions.length > 0;
   }
 
-  get originalLength(): number {
-    return this.xml.length;
-  }
-
   /** The current text of `span`, whose offsets are those of the original text. */
   getSpan({ start, end }: XmlSpan): string {
     return this.replacementsByStart.get(start)?.xml ?? this.xml.slice(start, end);

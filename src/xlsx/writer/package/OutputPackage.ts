@@ -76,7 +76,10 @@ export class OutputPackage {
     this.contentTypes.removeOverrides(removedPaths);
   }
 
-  /** The part will be written from `editor` if that has changes by then. */
+  /**
+   * The part will be written from `editor` if that has changes by then. `editor` must have been
+   * created with exactly `readText(path)`, because its unedited spans reuse the original bytes.
+   */
   attachEditor(path: string, editor: TextEditor): void {
     this.editors.set(path, editor);
   }

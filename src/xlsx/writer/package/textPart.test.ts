@@ -18,6 +18,9 @@ const ROW_XMLS = Array.from(
 const XML = ROW_XMLS.join('');
 const NEW_ROW_XML = '<row><t>点検済み</t></row>';
 const EDITED_ROWS = [3, 9000];
+/** A sample of the compressed bytes, far from `EDITED_ROWS`. The position is a fraction. */
+const SAMPLE_POSITION = 0.8;
+const SAMPLE_BYTES = 2000;
 /** Gives many more block boundaries than the default. */
 const SMALL_BLOCKS = { memLevel: 4 };
 
@@ -55,8 +58,10 @@ const readVerifiedText = async (archive: Uint8Array): Promise<string> => {
 
 const containsOriginalBlocks = async (saved: Uint8Array, archive: Uint8Array): Promise<boolean> => {
   const { compressedBytes } = await getEntry(archive);
-  const start = Math.floor(compressedBytes.length * 0.8);
-  return Buffer.from(saved).includes(Buffer.from(compressedBytes.subarray(start, start + 2000)));
+  const start = Math.floor(compressedBytes.length * SAMPLE_POSITION);
+  return Buffer.from(saved).includes(
+    Buffer.from(compressedBytes.subarray(start, start + SAMPLE_BYTES)),
+  );
 };
 
 describe.each([

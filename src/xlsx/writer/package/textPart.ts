@@ -12,16 +12,18 @@ interface OriginalPart {
 
 interface EncodedSlice {
   bytes: Uint8Array;
-  originalSize: number;
+  originalSizeBytes: number;
   isUnchanged: boolean;
 }
 
 interface Measurement {
-  size: number;
-  originalSize: number;
+  sizeBytes: number;
+  originalSizeBytes: number;
   unchangedRanges: UnchangedRange[];
 }
 
+/** Any other difference in size means that the original bytes are not the editor's text in UTF-8. */
+const BYTE_ORDER_MARK_SIZES = [0, 3];
 const DECLARED_ENCODING_PATTERN = /^(<\?xml[^>]*?\sencoding\s*=\s*["'])[^"']*/;
 
 /** A part that was read as UTF-16 is written as UTF-8, so its declaration changes too. */
@@ -34,8 +36,8 @@ function* encodeSlices(editor: TextEditor): Generator<EncodedSlice> {
       : slice.text;
     const bytes = encoder.encode(text);
     const isUnchanged = text === slice.originalText;
-    const originalSize = (isUnchanged ? bytes : encoder.encode(slice.originalText)).length;
-    yield { bytes, originalSize, isUnchanged };
+    const originalSizeBytes = (isUnchanged ? bytes : encoder.encode(slice.originalText)).length;
+    yield { bytes, originalSizeBytes, isUnchanged };
     isFirstSlice = false;
   }
 }
@@ -43,20 +45,24 @@ function* encodeSlices(editor: TextEditor): Generator<EncodedSlice> {
 const measureText = async (editor: TextEditor): Promise<Measurement> => {
   let range: UnchangedRange = { originalOffset: 0, offset: 0, length: 0 };
   const ranges = [range];
-  let size = 0;
-  let originalSize = 0;
+  let sizeBytes = 0;
+  let originalSizeBytes = 0;
   for (const slice of encodeSlices(editor)) {
-    size += slice.bytes.length;
-    originalSize += slice.originalSize;
+    sizeBytes += slice.bytes.length;
+    originalSizeBytes += slice.originalSizeBytes;
     if (slice.isUnchanged) {
       range.length += slice.bytes.length;
     } else {
-      range = { originalOffset: originalSize, offset: size, length: 0 };
+      range = { originalOffset: originalSizeBytes, offset: sizeBytes, length: 0 };
       ranges.push(range);
     }
     await yieldWhenDue();
   }
-  return { size, originalSize, unchangedRanges: ranges.filter(({ length }) => length > 0) };
+  return {
+    sizeBytes,
+    originalSizeBytes,
+    unchangedRanges: ranges.filter(({ length }) => length > 0),
+  };
 };
 
 /** Encodes twice, first only to measure: that is cheap, and keeps one copy in memory, not two. */
@@ -66,7 +72,7 @@ export const encodeTextPart = async (
   original?: OriginalPart,
 ): Promise<OutputPart> => {
   const measurement = await measureText(editor);
-  const bytes = new Uint8Array(measurement.size);
+  const bytes = new Uint8Array(measurement.sizeBytes);
   let offset = 0;
   for (const slice of encodeSlices(editor)) {
     bytes.set(slice.bytes, offset);
@@ -75,7 +81,8 @@ export const encodeTextPart = async (
   }
   if (!original) return { kind: 'deflated', path, bytes };
 
-  const byteOrderMarkSize = original.sizeBytes - measurement.originalSize;
+  const byteOrderMarkSize = original.sizeBytes - measurement.originalSizeBytes;
+  if (!BYTE_ORDER_MARK_SIZES.includes(byteOrderMarkSize)) return { kind: 'deflated', path, bytes };
   const unchangedRanges = measurement.unchangedRanges.map((range) => ({
     ...range,
     originalOffset: byteOrderMarkSize + range.originalOffset,
