@@ -8,8 +8,6 @@ module.exports = {
   darkMode: 'class',
   // Each Inter weight is its own font family, so `font-medium` selects a family, not a weight.
   corePlugins: { fontWeight: false },
-  // Otherwise every view defines about 50 variables, which only transforms and filters read.
-  experimental: { optimizeUniversalDefaults: true },
   theme: {
     fontFamily: mapValues(fonts, (family) => [family]),
     fontSize: {
