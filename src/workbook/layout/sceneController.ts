@@ -20,6 +20,9 @@ import type { Viewport } from './viewport';
 
 type SceneState = Omit<SceneInput, 'velocity' | keyof FrameBudget>;
 
+/** A thread that is never idle, as during a drag on a slow phone, must still mount tiles. */
+const IDLE_TIMEOUT_MS = 50;
+
 /** `isUrgent` is true for an edit or a resize, and false for what scrolling brings into view. */
 type SceneListener = (isUrgent: boolean) => void;
 
@@ -92,8 +95,7 @@ export class SceneController {
     const runUpdate = once(() => this.runRequestedUpdate());
     requestAnimationFrame(() => {
       scheduleIdleTask(runUpdate);
-      // A thread that is never idle, as during a drag on a slow phone, must still mount tiles.
-      requestAnimationFrame(runUpdate);
+      setTimeout(runUpdate, IDLE_TIMEOUT_MS);
     });
   }
 
