@@ -1,6 +1,4 @@
-import once from 'lodash/once';
-
-import { scheduleIdleTask } from '@/helpers/task';
+import { requestIdleFrame } from '@/helpers/requestIdleFrame';
 
 import type { Range } from '../range';
 import type { Sheet } from '../workbook';
@@ -19,9 +17,6 @@ import { VelocityTracker } from './velocityTracker';
 import type { Viewport } from './viewport';
 
 type SceneState = Omit<SceneInput, 'velocity' | keyof FrameBudget>;
-
-/** A thread that is never idle, as during a drag on a slow phone, must still mount tiles. */
-const IDLE_TIMEOUT_MS = 50;
 
 /** `isUrgent` is true for an edit or a resize, and false for what scrolling brings into view. */
 type SceneListener = (isUrgent: boolean) => void;
@@ -92,11 +87,10 @@ export class SceneController {
   private requestUpdate(): void {
     if (this.isUpdateRequested) return;
     this.isUpdateRequested = true;
-    const runUpdate = once(() => this.runRequestedUpdate());
-    requestAnimationFrame(() => {
-      scheduleIdleTask(runUpdate);
-      setTimeout(runUpdate, IDLE_TIMEOUT_MS);
-    });
+    requestIdleFrame(
+      () => this.runRequestedUpdate(),
+      () => this.renderedScene === this.scene,
+    );
   }
 
   private runRequestedUpdate(): void {
