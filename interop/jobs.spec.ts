@@ -75,10 +75,14 @@ test.describe("a new day's report in LibreOffice", () => {
     });
   });
 
-  test('has the logo and the six new photos', async ({ page }) => {
+  test('keeps the logo', async ({ page }) => {
     const [original] = await inspectOriginal();
     const [copy] = await inspectWorkbook(await fillDailyReport(page));
     expect(copy?.pictures[0]).toEqual(original?.pictures[0]);
+  });
+
+  test('has the six new photos', async ({ page }) => {
+    const [copy] = await inspectWorkbook(await fillDailyReport(page));
     expect(listPhotos(copy)).toHaveLength(6);
   });
 
