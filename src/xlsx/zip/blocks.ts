@@ -31,7 +31,10 @@ export interface BlockRun {
   length: number;
   start: BlockBoundary;
   end: BlockBoundary;
-  /** More than two, as boundaries are a window apart. The first and last include neighboring bits. */
+  /**
+   * At least two bytes, because boundaries are `WINDOW_BYTES` apart. The first and the last byte
+   * can include bits of the neighboring blocks.
+   */
   compressedBytes: Uint8Array;
 }
 
