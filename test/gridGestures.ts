@@ -40,10 +40,16 @@ const advanceFrames = async (): Promise<void> => {
   }
 };
 
+const countTiles = (): number => screen.queryAllByTestId('tile', QUERY_OPTIONS).length;
+
 /** Advances the fake timers until the grid has stopped scrolling and has mounted its tiles. */
 export const waitForGrid = async (): Promise<void> => {
   await screen.findByTestId('grid', QUERY_OPTIONS);
-  await advanceFrames();
+  let tileCount: number;
+  do {
+    tileCount = countTiles();
+    await advanceFrames();
+  } while (tileCount !== countTiles());
 };
 
 const fireGridGesture = async (testId: string, events: GestureEvents): Promise<void> => {

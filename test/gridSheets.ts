@@ -36,6 +36,7 @@ export const createSceneInput = (sheet: Sheet, viewport?: Partial<Viewport>): Sc
   pixelRatio: 1,
   isPinching: false,
   velocity: null,
+  canPrefetch: false,
   canParseRow: () => true,
   canCreateViews: () => true,
 });

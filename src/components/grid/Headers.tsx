@@ -7,7 +7,8 @@ import { useSelectionStore } from '@/stores/selection.store';
 import { colors } from '@/theme/tokens';
 import { listColumnHeaders, listRowHeaders } from '@/workbook/layout/headers';
 import { getLayerProjection } from '@/workbook/layout/layers';
-import type { PaneScene, Scene } from '@/workbook/layout/scene';
+import type { PaneScene } from '@/workbook/layout/paneScene';
+import type { Scene } from '@/workbook/layout/scene';
 
 import { gridStyles } from './gridStyles';
 import { HeaderCell } from './HeaderCell';
@@ -21,16 +22,15 @@ const FONT_SIZES = { unclamped: 15, min: 8, max: 11 };
 interface HeaderProps {
   axis: 'x' | 'y';
   pane: PaneScene;
-  zoom: number;
   thickness: number;
 }
 
 /** A header does not change with the tiles, nor with scrolling across its axis. */
-const listDependencies = ({ axis, pane, zoom, thickness }: HeaderProps): unknown[] => {
+const listDependencies = ({ axis, pane, thickness }: HeaderProps): unknown[] => {
   const { rows, columns } = pane.context.layout;
   const { x, y, width } = pane.mountedBounds;
   return [
-    zoom,
+    pane.zoom,
     thickness,
     ...(axis === 'x' ? [columns, x, width] : [rows, y, pane.tiledRows, pane.bandIndexes]),
   ];
@@ -39,7 +39,8 @@ const listDependencies = ({ axis, pane, zoom, thickness }: HeaderProps): unknown
 const areHeaderPropsEqual = (previous: HeaderProps, next: HeaderProps): boolean =>
   isShallowEqual(listDependencies(previous), listDependencies(next));
 
-const Header = memo(function Header({ axis, pane, zoom, thickness }: HeaderProps): ReactNode {
+const Header = memo(function Header({ axis, pane, thickness }: HeaderProps): ReactNode {
+  const { zoom } = pane;
   const ranges = useSelectionStore((state) => state.ranges);
   const headers = axis === 'x' ? listColumnHeaders(pane, ranges) : listRowHeaders(pane, ranges);
   const projection = getLayerProjection(pane.mountedBounds, zoom);
@@ -82,17 +83,17 @@ interface HeadersProps {
 }
 
 /** Hidden from screen readers, which get the reference with each cell. */
-export const Headers = ({ scene: { panes, zoom, metrics } }: HeadersProps): ReactNode => {
+export const Headers = ({ scene: { panes, metrics } }: HeadersProps): ReactNode => {
   const { width, height } = metrics.headerSize;
   const columnPanes = panes.filter((pane) => !pane.hasFrozenRows);
   const rowPanes = panes.filter((pane) => !pane.hasFrozenColumns);
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, gridStyles.untouchable]}>
       {columnPanes.map((pane) => (
-        <Header key={pane.key} axis="x" pane={pane} zoom={zoom} thickness={height} />
+        <Header key={pane.key} axis="x" pane={pane} thickness={height} />
       ))}
       {rowPanes.map((pane) => (
-        <Header key={pane.key} axis="y" pane={pane} zoom={zoom} thickness={width} />
+        <Header key={pane.key} axis="y" pane={pane} thickness={width} />
       ))}
       <View
         testID="grid-corner"

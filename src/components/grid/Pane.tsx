@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 
 import { getLayerProjection } from '@/workbook/layout/layers';
-import type { PaneScene } from '@/workbook/layout/scene';
+import type { PaneScene } from '@/workbook/layout/paneScene';
 import { getCellSource } from '@/workbook/workbook';
 
 import { CellTextView } from './CellTextView';
@@ -17,17 +17,16 @@ import { TileLayers } from './TileLayers';
 
 interface PaneProps {
   pane: PaneScene;
-  zoom: number;
 }
 
 /** The overlays do not read the tiles, which change in most frames of a fling. */
-const areOverlayPropsEqual = (previous: PaneProps, { pane, zoom }: PaneProps): boolean =>
-  zoom === previous.zoom &&
+const areOverlayPropsEqual = (previous: PaneProps, { pane }: PaneProps): boolean =>
+  pane.zoom === previous.pane.zoom &&
   pane.context === previous.pane.context &&
   pane.mountedBounds === previous.pane.mountedBounds;
 
-const Overlays = memo(function Overlays({ pane, zoom }: PaneProps): ReactNode {
-  const projection = getLayerProjection(pane.mountedBounds, zoom);
+const Overlays = memo(function Overlays({ pane }: PaneProps): ReactNode {
+  const projection = getLayerProjection(pane.mountedBounds, pane.zoom);
   return (
     <SheetLayer pane={pane} projection={projection}>
       <Shapes pane={pane} projection={projection} />
@@ -41,9 +40,9 @@ const Overlays = memo(function Overlays({ pane, zoom }: PaneProps): ReactNode {
 const arePlaceholderPropsEqual = (previous: PaneProps, next: PaneProps): boolean =>
   areOverlayPropsEqual(previous, next) && previous.pane.bandIndexes === next.pane.bandIndexes;
 
-const Placeholder = memo(function Placeholder({ pane, zoom }: PaneProps): ReactNode {
+const Placeholder = memo(function Placeholder({ pane }: PaneProps): ReactNode {
   if (!getCellSource(pane.context.layout.sheet).view.showGridLines) return null;
-  const projection = getLayerProjection(pane.mountedBounds, zoom);
+  const projection = getLayerProjection(pane.mountedBounds, pane.zoom);
   return (
     <SheetLayer pane={pane} projection={projection}>
       <PlaceholderLines pane={pane} projection={projection} />
@@ -52,11 +51,11 @@ const Placeholder = memo(function Placeholder({ pane, zoom }: PaneProps): ReactN
 }, arePlaceholderPropsEqual);
 
 /** The scrolling part of the sheet, or one of its frozen parts. */
-export const Pane = memo(function Pane({ pane, zoom }: PaneProps): ReactNode {
-  const projection = getLayerProjection(pane.mountedBounds, zoom);
+export const Pane = memo(function Pane({ pane }: PaneProps): ReactNode {
+  const projection = getLayerProjection(pane.mountedBounds, pane.zoom);
   return (
     <PaneClip pane={pane}>
-      <Placeholder pane={pane} zoom={zoom} />
+      <Placeholder pane={pane} />
       <TileLayers pane={pane} />
       {pane.detachedTexts.length > 0 && (
         <SheetLayer pane={pane} projection={projection}>
@@ -66,7 +65,7 @@ export const Pane = memo(function Pane({ pane, zoom }: PaneProps): ReactNode {
         </SheetLayer>
       )}
       <PictureLayer pane={pane} />
-      <Overlays pane={pane} zoom={zoom} />
+      <Overlays pane={pane} />
     </PaneClip>
   );
 });

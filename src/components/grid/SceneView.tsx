@@ -30,7 +30,7 @@ export const SceneView = memo(function SceneView({ controller }: SceneViewProps)
   return (
     <>
       {scene.panes.map((pane) => (
-        <Pane key={pane.key} pane={pane} zoom={scene.zoom} />
+        <Pane key={pane.key} pane={pane} />
       ))}
       <Headers scene={scene} />
     </>

@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { isShallowEqual } from '@/helpers/isShallowEqual';
 import { colors } from '@/theme/tokens';
 import { getTileFrame, groupTilesByLayer } from '@/workbook/layout/layers';
-import type { PaneScene } from '@/workbook/layout/scene';
+import type { PaneScene } from '@/workbook/layout/paneScene';
 import type { TileContent } from '@/workbook/layout/tile';
 
 import { CellTextView } from './CellTextView';

@@ -1,5 +1,5 @@
+import type { PaneScene } from '@/workbook/layout/paneScene';
 import type { Projection } from '@/workbook/layout/rectangle';
-import type { PaneScene } from '@/workbook/layout/scene';
 
 /** The props of a component that draws over the cells of a pane, inside a `SheetLayer`. */
 export interface OverlayProps {

@@ -1,8 +1,10 @@
+import uniqBy from 'lodash/uniqBy';
+
 import type { Range } from '../range';
 import { formatColumnName } from '../reference';
 import { listTracks } from './axis';
+import type { PaneScene } from './paneScene';
 import { getRight } from './rectangle';
-import type { PaneScene } from './scene';
 
 interface Header {
   label: string;
@@ -27,10 +29,14 @@ export const listColumnHeaders = (
 export const listRowHeaders = (
   { context, tiledRows }: PaneScene,
   ranges: readonly Range[],
-): Header[] =>
-  listTracks(context.layout.rows, tiledRows.top, tiledRows.bottom).map(({ index, start, end }) => ({
+): Header[] => {
+  const tracks = tiledRows.flatMap(({ top, bottom }) =>
+    listTracks(context.layout.rows, top, bottom),
+  );
+  return uniqBy(tracks, 'index').map(({ index, start, end }) => ({
     label: String(index + 1),
     start,
     end,
     isSelected: ranges.some((range) => range.firstRow <= index && index <= range.lastRow),
   }));
+};

@@ -2,13 +2,13 @@ import range from 'lodash/range';
 
 import type { Rectangle } from '../drawing';
 import type { Range } from '../range';
+import type { PaneScene } from './paneScene';
 import {
   inflateRectangle,
   intersectRectangles,
   type Projection,
   projectRectangle,
 } from './rectangle';
-import type { PaneScene } from './scene';
 import { getRangeBounds } from './sheetAxes';
 
 /** In screen px, at every zoom. */

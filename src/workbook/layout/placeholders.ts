@@ -1,4 +1,6 @@
 import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 
 import type { Rectangle } from '../drawing';
 import { type Axis, listTracks, type Track } from './axis';
@@ -52,25 +54,24 @@ export const listRowRuns = (tracks: readonly Track[]): RowRun[] => {
   return runs;
 };
 
-/** In sheet px. It is empty when `bottom` is not after `top`. */
+/** In sheet px. */
 export interface RowSpan {
   top: number;
   bottom: number;
 }
 
-/** The part of `mountedBounds` that spans `tiles` and what is left of `previousSpan`. */
-export const extendTiledRows = (
-  previousSpan: RowSpan | undefined,
+/** A span for each row of `tiles`. `previousSpans` stay until they leave `mountedBounds`. */
+export const updateTiledRows = (
+  previousSpans: readonly RowSpan[],
   tiles: TileCache,
-  mountedBounds: Rectangle,
-): RowSpan => {
-  const mountedBottom = getBottom(mountedBounds);
-  const isStillMounted =
-    previousSpan && previousSpan.top < mountedBottom && previousSpan.bottom > mountedBounds.y;
-  let { top, bottom } = isStillMounted ? previousSpan : { top: Infinity, bottom: -Infinity };
-  tiles.forEach(({ content: { bounds } }) => {
-    top = Math.min(top, bounds.y);
-    bottom = Math.max(bottom, getBottom(bounds));
-  });
-  return { top: Math.max(top, mountedBounds.y), bottom: Math.min(bottom, mountedBottom) };
+  { mountedBounds, paneBounds }: Record<'mountedBounds' | 'paneBounds', Rectangle>,
+): RowSpan[] => {
+  const tileSpans = [...tiles.values()].map(({ content: { bounds } }) => ({
+    top: Math.max(bounds.y, paneBounds.y),
+    bottom: Math.min(getBottom(bounds), getBottom(paneBounds)),
+  }));
+  const mountedSpans = previousSpans.filter(
+    ({ top, bottom }) => top < getBottom(mountedBounds) && bottom > mountedBounds.y,
+  );
+  return sortBy(uniqBy([...tileSpans, ...mountedSpans], 'top'), 'top');
 };

@@ -7,6 +7,12 @@ import type { GridFrame } from './gridMetrics';
 import { measureRows, type SheetLayout } from './sheetAxes';
 import type { Viewport } from './viewport';
 
+interface ViewState {
+  layout: SheetLayout;
+  frame: GridFrame;
+  viewport: Viewport;
+}
+
 /** In sheet px: more than the overscan and one tile. */
 const MEASURED_MARGIN = 320;
 
@@ -32,22 +38,37 @@ const cacheRowHeights = (
   return true;
 };
 
+const getViewHeight = ({ frame, viewport }: ViewState): number => frame.size.height / viewport.zoom;
+
 /**
- * Makes the heights of the frozen and the mounted rows exact, without moving the first visible row.
- * Returns null if rows are still unparsed when `canParseRow` refuses.
+ * Makes the heights of the frozen rows, and of those within `margin` of the viewport, exact without
+ * moving the first visible row. Returns null if rows are still unparsed when `canParseRow` refuses.
  */
-export const measureMountedRows = (
-  { layout, frame, viewport }: { layout: SheetLayout; frame: GridFrame; viewport: Viewport },
+const measureRowsWithin = (
+  state: ViewState,
+  margin: number,
   canParseRow: FrameBudget['canParseRow'],
 ): SheetLayout | null => {
+  const { layout } = state;
   const { sheet, rows } = layout;
-  const fixedY = viewport.y;
-  const viewHeight = frame.size.height / viewport.zoom;
-  const top = fixedY - MEASURED_MARGIN;
-  const bottom = fixedY + viewHeight + MEASURED_MARGIN;
+  const fixedY = state.viewport.y;
+  const viewHeight = getViewHeight(state);
+  const top = fixedY - margin;
+  const bottom = fixedY + viewHeight + margin;
   if (!cacheRowHeights(sheet, listTracks(rows, top, bottom), canParseRow)) return null;
 
   const frozenEnd = getOffset(rows, getCellSource(sheet).view.frozenRowCount);
   const frozenSpan = { top: rows.origin, bottom: Math.min(frozenEnd, rows.origin + viewHeight) };
   return measureRows(measureRows(layout, { ...frozenSpan, fixedY }), { top, bottom, fixedY });
 };
+
+export const measureMountedRows = (
+  state: ViewState,
+  canParseRow: FrameBudget['canParseRow'],
+): SheetLayout | null => measureRowsWithin(state, MEASURED_MARGIN, canParseRow);
+
+export const measurePrefetchRows = (
+  state: ViewState,
+  canParseRow: FrameBudget['canParseRow'],
+): SheetLayout | null =>
+  measureRowsWithin(state, MEASURED_MARGIN + getViewHeight(state), canParseRow);

@@ -2,33 +2,21 @@ import { buildXlsx } from '@test/buildXlsx';
 import { applyEntry, createInsertions, parseRanges } from '@test/commands';
 import { buildFrozenPaneXml, defineDenseSheet } from '@test/gridDefinitions';
 import { buildCellSheet, createScene, createSceneInput } from '@test/gridSheets';
+import { advanceScene, listDrawnReferences, listTiles } from '@test/scenes';
 import { buildSheet, getSheetAt, loadWorkbook } from '@test/workbooks';
 
 import { insertPhotos } from '../commands/insertPhotos';
 import { resizeCells } from '../commands/resizeCells';
 import { getCellSource } from '../workbook';
 import { getOffset } from './axis';
+import { listRowHeaders } from './headers';
 import { getTileFrame } from './layers';
 import { type Scene, type SceneInput, updateScene } from './scene';
 import { updateSheetLayout } from './sheetAxes';
-import type { TileContent } from './tile';
-
-const listTiles = ({ panes }: Scene): TileContent[] =>
-  panes.flatMap(({ tiles }) => [...tiles.values()].map(({ content }) => content));
-
-const listDrawnReferences = (scene: Scene): string[] =>
-  [
-    ...listTiles(scene).flatMap(({ texts }) => texts),
-    ...scene.panes.flatMap(({ detachedTexts }) => detachedTexts),
-  ].map(({ reference }) => reference);
 
 const listTileZooms = (scene: Scene): number[] => [
   ...new Set(listTiles(scene).map(({ zoom }) => zoom)),
 ];
-
-const advanceScene = (scene: Scene, changes: Partial<SceneInput>): Scene =>
-  updateScene(scene, { ...createSceneInput(scene.layout.sheet), layout: scene.layout, ...changes })
-    .scene;
 
 const isFirstTile = (createdViewCount: number): boolean => createdViewCount === 0;
 
@@ -116,7 +104,7 @@ describe('flings', () => {
   it('keeps the row headers during a fast sideways fling', async () => {
     const changes = { viewport: { x: 3000, y: 0, zoom: 1 }, velocity: { x: 8000, y: 0 } };
     const scene = advanceScene(await createDenseScene(), changes);
-    expect(scene.panes[0]?.tiledRows).toEqual({ top: 0, bottom: 840 });
+    expect(scene.panes.flatMap((pane) => listRowHeaders(pane, []))).toHaveLength(42);
   });
 });
 
@@ -132,6 +120,18 @@ describe('pictures', () => {
 
   it('loads only the visible picture', async () => {
     expect((await createPhotoScene()).panes[0]?.loadableMedia).toHaveLength(1);
+  });
+
+  it('mounts the pictures that a fast fling reaches', async () => {
+    const scrollTo = (scene: Scene, y: number, changes: Partial<SceneInput>): Scene =>
+      advanceScene(scene, { viewport: { x: 0, y, zoom: 1 }, ...changes });
+    const fling = { velocity: { x: 0, y: -8000 } };
+    let scene = scrollTo(await createPhotoScene(), 6000, {});
+    scene = scrollTo(scene, 5000, { canPrefetch: true });
+
+    scene = scrollTo(scrollTo(scene, 2000, fling), 0, fling);
+
+    expect(scene.panes[0]?.mountedBounds.y).toBe(0);
   });
 
   it('loads no picture during a fast fling', async () => {

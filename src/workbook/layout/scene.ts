@@ -1,43 +1,15 @@
-import isEqual from 'lodash/isEqual';
+import { reuseIfEqual, reuseIfSameFields } from '@/helpers/reuseValue';
 
-import { isShallowEqual } from '@/helpers/isShallowEqual';
-
-import type { MediaReference, Rectangle } from '../drawing';
 import type { FrameBudget } from './frameBudget';
 import { computeGridMetrics, type GridFrame } from './gridMetrics';
 import { getPaneLayout, listPaneViews, type PaneView } from './panes';
-import { extendTiledRows, listBandIndexes, type RowSpan } from './placeholders';
-import { intersectRectangles } from './rectangle';
-import { measureMountedRows } from './rowMeasurement';
-import { isTooFastToLoadPictures, isTooFastToRead } from './scrollSpeed';
+import { type PaneScene, updatePane } from './paneScene';
+import { measureMountedRows, measurePrefetchRows } from './rowMeasurement';
+import { isFastFling, isTooFastToLoadPictures, isTooFastToRead } from './scrollSpeed';
 import type { SheetLayout } from './sheetAxes';
-import { refreshTile } from './tile';
-import {
-  listDetachedTexts,
-  listVisibleMedia,
-  type TileCache,
-  type TileRequest,
-  updateTileCache,
-  type ViewBudget,
-} from './tileCache';
-import { alignToTiles } from './tileGrid';
-import type { PositionedText, TileContext } from './tileTexts';
-import { clampViewport, type GridMetrics, type PaneFlags, type Viewport } from './viewport';
-
-export interface PaneScene extends PaneFlags {
-  key: string;
-  context: TileContext;
-  /** The part of the sheet that the pane has mounted or is mounting. */
-  mountedBounds: Rectangle;
-  /** The rows of `mountedBounds` that have had a tile. The others have only a placeholder. */
-  tiledRows: RowSpan;
-  /** The placeholder bands to draw. */
-  bandIndexes: readonly number[];
-  tiles: TileCache;
-  detachedTexts: readonly PositionedText[];
-  /** The pictures that are worth extracting. */
-  loadableMedia: readonly MediaReference[];
-}
+import type { TileRequest } from './tileCache';
+import type { TileContext } from './tileTexts';
+import { clampViewport, type GridMetrics, type Viewport } from './viewport';
 
 export interface SceneGeometry {
   layout: SheetLayout;
@@ -57,24 +29,12 @@ export interface SceneInput
   viewport: Viewport;
   isPinching: boolean;
   velocity: TileRequest['velocity'];
+  /** True once the sheet rests and its visible tiles are mounted. */
+  canPrefetch: boolean;
 }
 
 /** How far a transform may scale the views before they are laid out again. */
 const MAX_PINCH_SCALE = 1.3;
-
-const reuseIfEqual = <Value>(value: Value, previous: Value | undefined): Value =>
-  previous !== undefined && isEqual(value, previous) ? previous : value;
-
-const reuseIfSameFields = <Value extends object>(
-  value: Value,
-  previous: Value | undefined,
-): Value =>
-  previous && isShallowEqual(Object.values(value), Object.values(previous)) ? previous : value;
-
-const reuseIfSameTiles = (tiles: TileCache, previous: TileCache | undefined): TileCache =>
-  previous?.size === tiles.size && [...tiles].every(([key, tile]) => previous.get(key) === tile)
-    ? previous
-    : tiles;
 
 const chooseZoom = ({ viewport, isPinching }: SceneInput, previousZoom = viewport.zoom): number => {
   const scale = Math.max(viewport.zoom / previousZoom, previousZoom / viewport.zoom);
@@ -92,44 +52,20 @@ const createTileContext = (
   return reuseIfSameFields({ layout, paneBounds, staleCells, pixelRatio }, previous);
 };
 
-const refreshTiles = (context: TileContext, previous: PaneScene | undefined): TileCache => {
-  if (!previous) return new Map();
-  if (context === previous.context) return previous.tiles;
-  return new Map([...previous.tiles].map(([key, tile]) => [key, refreshTile(context, tile)]));
-};
-
-const updatePane = (
-  previous: PaneScene | undefined,
-  request: TileRequest & { canLoadPictures: boolean },
-  budget: ViewBudget,
-): PaneScene => {
-  const { context, view, zoom } = request;
-  const tiles = updateTileCache(refreshTiles(context, previous), request, budget);
-  const mountedBounds =
-    intersectRectangles(alignToTiles(view.overscanBounds, zoom), view.paneBounds) ??
-    view.overscanBounds;
-  const bandIndexes = listBandIndexes(
-    mountedBounds,
-    zoom,
-    view.hasFrozenRows ? 0 : request.velocity?.y,
-  );
-  const loadableMedia = request.canLoadPictures ? listVisibleMedia(tiles, request) : [];
-  const pane = {
-    key: view.key,
-    hasFrozenRows: view.hasFrozenRows,
-    hasFrozenColumns: view.hasFrozenColumns,
-    context,
-    mountedBounds: reuseIfSameFields(mountedBounds, previous?.mountedBounds),
-    tiledRows: reuseIfSameFields(
-      extendTiledRows(previous?.tiledRows, tiles, mountedBounds),
-      previous?.tiledRows,
-    ),
-    bandIndexes: reuseIfSameFields(bandIndexes, previous?.bandIndexes),
-    tiles: reuseIfSameTiles(tiles, previous?.tiles),
-    detachedTexts: reuseIfSameFields(listDetachedTexts(tiles, request), previous?.detachedTexts),
-    loadableMedia: reuseIfSameFields(loadableMedia, previous?.loadableMedia),
+/** Tiles are built only for measured rows. */
+const measureLayout = (
+  input: SceneInput,
+): { layout: SheetLayout; canBuildTiles: boolean; canPrefetch: boolean } => {
+  const layout = isTooFastToRead(input) ? null : measureMountedRows(input, input.canParseRow);
+  if (!layout) return { layout: input.layout, canBuildTiles: false, canPrefetch: false };
+  const prefetchLayout = input.canPrefetch
+    ? measurePrefetchRows({ ...input, layout }, input.canParseRow)
+    : null;
+  return {
+    layout: prefetchLayout ?? layout,
+    canBuildTiles: true,
+    canPrefetch: prefetchLayout !== null,
   };
-  return reuseIfSameFields(pane, previous);
 };
 
 /** Moves `previous` toward `input`. Call it again on the next frame while `isComplete` is false. */
@@ -138,26 +74,25 @@ export const updateScene = (
   input: SceneInput,
 ): { scene: Scene; isComplete: boolean; hasBlankArea: boolean } => {
   const zoom = chooseZoom(input, previous?.zoom);
-  const measuredLayout = isTooFastToRead(input)
-    ? null
-    : measureMountedRows(input, input.canParseRow);
-  const layout = measuredLayout ?? input.layout;
+  const { layout, canBuildTiles, canPrefetch } = measureLayout(input);
   const metrics = reuseIfEqual(
     computeGridMetrics(layout, input.frame, input.viewport),
     previous?.metrics,
   );
   const budget = {
-    canCreateViews: measuredLayout ? input.canCreateViews : () => false,
+    canCreateViews: canBuildTiles ? input.canCreateViews : () => false,
     createdViewCount: 0,
     mountedViewCount: 0,
     hasDeferredTiles: false,
-    hasBlankArea: false,
+    hasBlankArea: isFastFling(input),
   };
   // The frozen panes are small and drawn last, and take from the budget first.
   const views = listPaneViews(layout, metrics, clampViewport(input.viewport, metrics)).reverse();
   const request = {
     zoom,
     velocity: input.velocity,
+    canPrefetch,
+    isFastFling: isFastFling(input),
     canLoadPictures: !isTooFastToLoadPictures(input),
   };
   const panes = views.map((view) => {
@@ -174,7 +109,7 @@ export const updateScene = (
   return {
     scene: reuseIfSameFields(scene, previous),
     // What scrolling has postponed needs one more update at rest.
-    isComplete: !input.velocity && measuredLayout !== null && !budget.hasDeferredTiles,
+    isComplete: canPrefetch && !budget.hasDeferredTiles,
     hasBlankArea: budget.hasBlankArea,
   };
 };

@@ -16,7 +16,7 @@ import { getRangeBounds, measureRows, updateSheetLayout } from './sheetAxes';
 import { VelocityTracker } from './velocityTracker';
 import type { Viewport } from './viewport';
 
-type SceneState = Omit<SceneInput, 'velocity' | keyof FrameBudget>;
+type SceneState = Omit<SceneInput, 'velocity' | 'canPrefetch' | keyof FrameBudget>;
 
 /** `isUrgent` is true for an edit or a resize, and false for what scrolling brings into view. */
 type SceneListener = (isUrgent: boolean) => void;
@@ -35,6 +35,7 @@ export class SceneController {
     this.scene = updateScene(undefined, {
       ...state,
       velocity: null,
+      canPrefetch: false,
       ...startFrameBudget(FULL_SCREEN_LIMITS),
     }).scene;
     this.state = { ...state, layout: this.scene.layout };
@@ -108,6 +109,7 @@ export class SceneController {
     const { scene, isComplete, hasBlankArea } = updateScene(this.scene, {
       ...state,
       velocity,
+      canPrefetch: !velocity && !this.hasBlankArea,
       ...startFrameBudget(limits),
     });
     this.hasBlankArea = hasBlankArea;

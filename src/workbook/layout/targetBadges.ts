@@ -6,8 +6,8 @@ import { countPhotoTargets, listPhotoTargets } from '../photoTargets';
 import { getFirstCell, overlapsRange, type Range } from '../range';
 import { getCell } from '../sheetCells';
 import type { Sheet } from '../workbook';
+import type { PaneScene } from './paneScene';
 import { intersectRectangles, type Projection, projectRectangle } from './rectangle';
-import type { PaneScene } from './scene';
 import { findRangeInBounds, getRangeBounds } from './sheetAxes';
 
 interface TargetBadge {

@@ -32,6 +32,8 @@ export interface Tile {
   /** The texts that reach into this tile from the tiles that own them. */
   incomingTexts: PositionedText[];
   cellPictures: CellPicture[];
+  /** The last context that the tile was built or refreshed with. */
+  context: TileContext;
   /** The values that `content` was computed from, for a shallow comparison. */
   dependencies: unknown[];
 }
@@ -80,14 +82,19 @@ export const buildTile = (context: TileContext, { key, zoom, bounds }: TileAddre
     content: { key, zoom, bounds, paths: builder.buildPaths(), texts },
     incomingTexts,
     cellPictures: listCellPictures(context, areas),
+    context,
     dependencies: listDependencies(context, cells),
   };
 };
 
 /** Rebuilds `tile` if `context` has changed in one of its rows. */
 export const refreshTile = (context: TileContext, tile: Tile): Tile => {
-  const cells = findTileCells(context.layout, tile.content.bounds);
-  if (isShallowEqual(listDependencies(context, cells), tile.dependencies)) return tile;
+  if (tile.context === context) return tile;
+  const dependencies = listDependencies(
+    context,
+    findTileCells(context.layout, tile.content.bounds),
+  );
+  if (isShallowEqual(dependencies, tile.dependencies)) return { ...tile, context };
   const rebuiltTile = buildTile(context, tile.content);
   const isUnchanged = isEqual(rebuiltTile.content, tile.content);
   return isUnchanged ? { ...rebuiltTile, content: tile.content } : rebuiltTile;

@@ -1,16 +1,13 @@
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
-import uniqBy from 'lodash/uniqBy';
 
-import type { MediaReference } from '../drawing';
-import { getPictures } from '../pictures';
-import { findDrawingsInBounds } from './drawingBounds';
 import type { FrameBudget } from './frameBudget';
 import type { PaneView } from './panes';
+import { listPrefetchAddresses, type ScrollDirection } from './prefetch';
 import { intersectRectangles, type Point } from './rectangle';
-import { buildTile, type Tile, type TileContent } from './tile';
+import { buildTile, refreshTile, type Tile, type TileContent } from './tile';
 import { listTileAddresses, type TileAddress } from './tileGrid';
-import type { PositionedText, TileContext } from './tileTexts';
+import type { TileContext } from './tileTexts';
 
 /** The mounted tiles of a pane, by key. */
 export type TileCache = ReadonlyMap<string, Tile>;
@@ -31,10 +28,15 @@ export interface TileRequest {
   zoom: number;
   /** In sheet px per second, or null while the sheet rests. */
   velocity: Point | null;
+  direction: ScrollDirection;
+  /** Whether to build the tiles of the next screenful in `direction`. */
+  canPrefetch: boolean;
 }
 
 /** Past this, only visible tiles are mounted. With headers and selection, it stays under 2,000 views. */
-const MAX_TILE_VIEW_COUNT = 1500;
+const MAX_TILE_VIEW_COUNT = 1400;
+/** Past this, the next screenful is not mounted. It leaves room for the visible tiles of other panes. */
+const MAX_PREFETCH_VIEW_COUNT = 800;
 
 /** The `Svg`, its group, the grid lines and the container of the texts. */
 const FIXED_VIEWS_PER_TILE = 4;
@@ -42,7 +44,7 @@ const FIXED_VIEWS_PER_TILE = 4;
 const countViews = ({ paths, texts }: TileContent): number =>
   FIXED_VIEWS_PER_TILE + paths.fills.length + paths.borders.length + texts.length;
 
-const isVisible = ({ bounds }: TileAddress, view: PaneView): boolean =>
+export const isVisible = ({ bounds }: TileAddress, view: PaneView): boolean =>
   intersectRectangles(bounds, view.visibleBounds) !== null;
 
 /** True for a tile that is visible, or that the viewport is moving toward. */
@@ -78,30 +80,38 @@ const buildTileWithinBudget = (
 /** The visible tiles of other zooms that show where `missingAddresses` are still blank. */
 const listFallbackTiles = (
   cache: TileCache,
-  { view, zoom }: TileRequest,
+  { context, view, zoom }: TileRequest,
   missingAddresses: TileAddress[],
 ): [string, Tile][] =>
-  [...cache].filter(
-    ([, { content }]) =>
-      content.zoom !== zoom &&
-      isVisible(content, view) &&
-      missingAddresses.some(({ bounds }) => intersectRectangles(bounds, content.bounds)),
-  );
+  [...cache]
+    .filter(
+      ([, { content }]) =>
+        content.zoom !== zoom &&
+        isVisible(content, view) &&
+        missingAddresses.some(({ bounds }) => intersectRectangles(bounds, content.bounds)),
+    )
+    .map(([key, tile]) => [key, refreshTile(context, tile)]);
 
-/** Drops the tiles that have left the overscan area, and builds missing ones, visible ones first. */
+/** Spends `budget` on the visible tiles, then on the overscan area, then on the next screenful. */
 export const updateTileCache = (
   cache: TileCache,
   request: TileRequest,
   budget: ViewBudget,
 ): TileCache => {
-  const { view, zoom } = request;
+  const { context, view, zoom, direction, canPrefetch } = request;
   const addresses = listTileAddresses(view.overscanBounds, zoom);
   const [visibleAddresses, overscanAddresses] = partition(addresses, (address) =>
     isVisible(address, view),
   );
+  const prefetchAddresses = listPrefetchAddresses(view, zoom, direction).filter(
+    ({ key }) => canPrefetch || cache.has(key),
+  );
   const tiles = new Map<string, Tile>();
   const addTile = (address: TileAddress): void => {
-    const tile = cache.get(address.key) ?? buildTileWithinBudget(request, address, budget);
+    const cachedTile = cache.get(address.key);
+    const tile = cachedTile
+      ? refreshTile(context, cachedTile)
+      : buildTileWithinBudget(request, address, budget);
     if (!tile) return;
     tiles.set(address.key, tile);
     budget.mountedViewCount += countViews(tile.content);
@@ -110,35 +120,12 @@ export const updateTileCache = (
   for (const address of overscanAddresses) {
     if (budget.mountedViewCount < MAX_TILE_VIEW_COUNT) addTile(address);
   }
+  for (const address of prefetchAddresses) {
+    if (budget.mountedViewCount < MAX_PREFETCH_VIEW_COUNT) addTile(address);
+  }
 
   const missingAddresses = visibleAddresses.filter(({ key }) => !tiles.has(key));
   if (missingAddresses.length === 0) return tiles;
   budget.hasBlankArea = true;
   return new Map([...listFallbackTiles(cache, request, missingAddresses), ...tiles]);
 };
-
-/** The texts that reach into a visible tile from a tile that is not mounted. */
-export const listDetachedTexts = (
-  cache: TileCache,
-  { view, zoom }: TileRequest,
-): PositionedText[] =>
-  uniqBy(
-    [...cache.values()]
-      .filter(({ content }) => content.zoom === zoom && isVisible(content, view))
-      .flatMap(({ incomingTexts }) => incomingTexts.filter(({ ownerKey }) => !cache.has(ownerKey))),
-    ({ reference }) => reference,
-  );
-
-/** The media of the floating and in-cell pictures that are on screen. */
-export const listVisibleMedia = (
-  cache: TileCache,
-  { context: { layout }, view: { visibleBounds } }: TileRequest,
-): MediaReference[] => [
-  ...findDrawingsInBounds(layout, getPictures(layout.sheet), visibleBounds).map(
-    ({ drawing }) => drawing.media,
-  ),
-  ...[...cache.values()]
-    .flatMap(({ cellPictures }) => cellPictures)
-    .filter(({ bounds }) => intersectRectangles(bounds, visibleBounds))
-    .map(({ media }) => media),
-];

@@ -17,3 +17,7 @@ it('keeps the velocity through a frame that brings no new viewport', () => {
 it('reports rest while a fling creeps by less than can be seen', () => {
   expect(trackOffsets([200, 100], [200.1, 150])).toBeNull();
 });
+
+it('does not average the start of a movement with the rest before it', () => {
+  expect(trackOffsets([200, 60_000])).toEqual({ x: 0, y: 2000 });
+});

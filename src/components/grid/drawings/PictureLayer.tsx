@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { findDrawingsInBounds } from '@/workbook/layout/drawingBounds';
 import { getLayerProjection } from '@/workbook/layout/layers';
+import type { PaneScene } from '@/workbook/layout/paneScene';
 import { intersectRectangles, projectRectangle } from '@/workbook/layout/rectangle';
-import type { PaneScene } from '@/workbook/layout/scene';
 import { findCellAtPoint } from '@/workbook/layout/sheetAxes';
 import type { CellPicture } from '@/workbook/layout/tile';
 import { getCellArea } from '@/workbook/merges';
