@@ -7,6 +7,7 @@ import {
   type RenderedImage,
   type RenderOptions,
 } from '@/services/images';
+import { hasTransform } from '@/workbook/drawing';
 
 /** Answers each request on its own port, with a `RenderedImage` or an `Error`. */
 const WORKER_SOURCE = `
@@ -44,11 +45,6 @@ const downscaleImage = (
     };
     getWorker().postMessage({ sourceUri, maxSide, format }, [port2]);
   });
-
-const hasTransform = (options: RenderOptions): boolean => {
-  const { crop, rotation, isFlippedHorizontally, isFlippedVertically } = options;
-  return [crop, rotation, isFlippedHorizontally, isFlippedVertically].some(Boolean);
-};
 
 /**
  * A phone decodes straight to thumbnail size, on a background thread. In a browser `Image.loadAsync`

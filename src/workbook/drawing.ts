@@ -84,6 +84,16 @@ export interface Picture extends DrawingObject {
   origin?: { sourceId: string; pictureId: string };
 }
 
+type PictureTransform = Pick<
+  Picture,
+  'crop' | 'rotation' | 'isFlippedHorizontally' | 'isFlippedVertically'
+>;
+
+export const hasTransform = (picture: PictureTransform): boolean => {
+  const { crop, rotation, isFlippedHorizontally, isFlippedVertically } = picture;
+  return [crop, rotation, isFlippedHorizontally, isFlippedVertically].some(Boolean);
+};
+
 /** A drawing object that the grid shows as a labeled outline. */
 export interface Shape extends DrawingObject {
   kind: 'chart' | 'shape' | 'unsupportedPicture';

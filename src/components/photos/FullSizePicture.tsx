@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { FULL_SIZE_MAX_SIDE } from '@/actions/photos/thumbnails';
 import { selectActiveSheet, useSession } from '@/stores/workbook.store';
 import { getAnchorSize } from '@/workbook/anchors';
-import type { Picture, Size } from '@/workbook/drawing';
+import { hasTransform, type Picture, type Size } from '@/workbook/drawing';
 import type { Sheet } from '@/workbook/workbook';
 
 import { MediaThumbnail } from './MediaThumbnail';
@@ -45,11 +45,9 @@ const TransformedPicture = ({ picture }: FullSizePictureProps): ReactNode => {
 };
 
 /** Fills its parent, with the crop, flips and rotation that another program gave `picture`. */
-export const FullSizePicture = ({ picture }: FullSizePictureProps): ReactNode => {
-  const { media, crop, rotation, isFlippedHorizontally, isFlippedVertically } = picture;
-  return [crop, rotation, isFlippedHorizontally, isFlippedVertically].some(Boolean) ? (
+export const FullSizePicture = ({ picture }: FullSizePictureProps): ReactNode =>
+  hasTransform(picture) ? (
     <TransformedPicture picture={picture} />
   ) : (
-    <MediaThumbnail media={media} maxSide={FULL_SIZE_MAX_SIDE} contentFit="contain" />
+    <MediaThumbnail media={picture.media} maxSide={FULL_SIZE_MAX_SIDE} contentFit="contain" />
   );
-};
