@@ -1,4 +1,4 @@
-import { defineDenseSheet } from '@test/gridDefinitions';
+import { buildFrozenPaneXml, defineDenseSheet } from '@test/gridDefinitions';
 import {
   dragPoint,
   getCellCenter,
@@ -24,6 +24,8 @@ const listCellsRenderedBy = async (interact: () => Promise<void>): Promise<unkno
     .map(({ children }): unknown => children);
 };
 
+const countViews = (): number => screen.root.findAll(({ type }) => typeof type === 'string').length;
+
 const renderDenseGrid = () => renderGrid(defineDenseSheet(200, 40));
 
 it('mounts fewer than 2,000 views in the middle of a dense sheet at 50% zoom', async () => {
@@ -32,7 +34,16 @@ it('mounts fewer than 2,000 views in the middle of a dense sheet at 50% zoom', a
   await dragPoint({ x: 380, y: 600 }, { x: 72, y: 130 });
 
   expect(screen.getByLabelText('U107, u107')).toBeOnTheScreen();
-  expect(screen.root.findAll(({ type }) => typeof type === 'string').length).toBeLessThan(2000);
+  expect(countViews()).toBeLessThan(2000);
+});
+
+it('mounts fewer than 2,000 views on a dense sheet with frozen panes at 50% zoom', async () => {
+  await renderGrid({ ...defineDenseSheet(200, 40), beforeDataXml: buildFrozenPaneXml(1, 2) });
+  await pinchGrid(0.5);
+  await dragPoint({ x: 380, y: 600 }, { x: 72, y: 130 });
+  await waitForGrid();
+
+  expect(countViews()).toBeLessThan(2000);
 });
 
 it('renders no cell while scrolling inside the mounted tiles', async () => {

@@ -4,9 +4,15 @@ import type { MediaReference, Rectangle } from '../drawing';
 import { getPictures } from '../pictures';
 import { findDrawingsInBounds } from './drawingBounds';
 import { listBandIndexes, type RowSpan, updateTiledRows } from './placeholders';
-import { addPrefetchBands, predictDirection, type ScrollDirection } from './prefetch';
+import {
+  addPrefetchBands,
+  predictDirection,
+  type PrefetchRequest,
+  prefetchTiles,
+  type ScrollDirection,
+} from './prefetch';
 import { intersectRectangles } from './rectangle';
-import { type TileCache, type TileRequest, updateTileCache, type ViewBudget } from './tileCache';
+import type { TileCache, ViewBudget } from './tileCache';
 import { alignToTiles } from './tileGrid';
 import type { PositionedText, TileContext } from './tileTexts';
 import type { PaneFlags } from './viewport';
@@ -30,7 +36,9 @@ export interface PaneScene extends PaneFlags {
   loadableMedia: readonly MediaReference[];
 }
 
-interface PaneRequest extends Omit<TileRequest, 'direction'> {
+interface PaneRequest extends Omit<PrefetchRequest, 'direction'> {
+  /** The tiles of the visible and overscan areas. */
+  requiredTiles: TileCache;
   isFastFling: boolean;
   canLoadPictures: boolean;
 }
@@ -50,7 +58,7 @@ const listRequiredBands = (request: PaneRequest): number[] => {
 };
 
 /** True when `pane` already has the row numbers and grid lines that `request` needs. */
-const hasPlaceholders = (pane: PaneScene, request: PaneRequest): boolean => {
+const hasRequiredPlaceholders = (pane: PaneScene, request: PaneRequest): boolean => {
   const { x, width } = getMountedBounds(request);
   return (
     pane.context === request.context &&
@@ -67,7 +75,7 @@ const canSkipUpdate = (pane: PaneScene, request: PaneRequest): boolean => {
   return (
     request.isFastFling &&
     pane.tiles.size === 0 &&
-    hasPlaceholders(pane, request) &&
+    hasRequiredPlaceholders(pane, request) &&
     findDrawingsInBounds(layout, getPictures(layout.sheet), getMountedBounds(request)).length === 0
   );
 };
@@ -82,7 +90,7 @@ const updateBands = (
   if (canPrefetch && !view.hasFrozenRows) {
     return addPrefetchBands(indexes, { rows: context.layout.rows, zoom }, direction);
   }
-  return previous && hasPlaceholders(previous, request) ? previous.bandIndexes : indexes;
+  return previous && hasRequiredPlaceholders(previous, request) ? previous.bandIndexes : indexes;
 };
 
 export const updatePane = (
@@ -94,7 +102,12 @@ export const updatePane = (
   const { context, view, zoom } = request;
   const mountedBounds = getMountedBounds(request);
   const direction = predictDirection(previous, mountedBounds, view.paneBounds);
-  const tiles = updateTileCache(previous?.tiles ?? new Map(), { ...request, direction }, budget);
+  const prefetchedTiles = prefetchTiles(
+    previous?.tiles ?? new Map(),
+    { ...request, direction },
+    budget,
+  );
+  const tiles = new Map([...request.requiredTiles, ...prefetchedTiles]);
   const tiledRows = updateTiledRows(previous?.tiledRows ?? [], tiles, {
     mountedBounds,
     paneBounds: view.paneBounds,

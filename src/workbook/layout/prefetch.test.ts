@@ -1,9 +1,13 @@
-import { defineDenseSheet } from '@test/gridDefinitions';
+import { buildXlsx } from '@test/buildXlsx';
+import { applyEntry, createInsertions } from '@test/commands';
+import { buildFrozenPaneXml, defineDenseSheet } from '@test/gridDefinitions';
 import { buildCellSheet, createScene } from '@test/gridSheets';
 import { advanceScene, listDrawnReferences, listTiles } from '@test/scenes';
-import { buildSheet } from '@test/workbooks';
+import { buildSheet, getSheetAt, loadWorkbook } from '@test/workbooks';
 import difference from 'lodash/difference';
 
+import { insertPhotos } from '../commands/insertPhotos';
+import { getOffset } from './axis';
 import type { Scene } from './scene';
 
 /** The scene after the viewport, which shows 30 rows of 20 px, has rested at each of `offsets`. */
@@ -43,26 +47,59 @@ describe('tiles', () => {
     expect(difference(listTiles(scrolledScene), listTiles(scene))).toEqual([]);
   });
 
-  it('mounts nothing ahead on a dense sheet at half zoom', async () => {
-    const scene = createScene(await buildSheet(defineDenseSheet(200, 40)), { zoom: 0.5 });
-    const restingScene = advanceScene(scene, { viewport: scene.viewport, canPrefetch: true });
-    expect(listTiles(restingScene)).toHaveLength(listTiles(scene).length);
+  it('measures the last row of the prefetched tiles', async () => {
+    const scene = createScene(
+      await buildCellSheet({ A84: { value: 'Title', font: { size: 20 } } }),
+      { y: 85 },
+    );
+    const { rows } = advanceScene(scene, { viewport: scene.viewport, canPrefetch: true }).layout;
+    expect(getOffset(rows, 84) - getOffset(rows, 83)).toBe(35);
   });
+
+  it.each([0, 2])(
+    'mounts nothing ahead on a dense sheet at half zoom, with %i frozen columns',
+    async (columnCount) => {
+      const sheet = await buildSheet({
+        ...defineDenseSheet(200, 40),
+        beforeDataXml: buildFrozenPaneXml(1, columnCount),
+      });
+      const scene = createScene(sheet, { zoom: 0.5 });
+      const restingScene = advanceScene(scene, { viewport: scene.viewport, canPrefetch: true });
+      expect(listTiles(restingScene)).toHaveLength(listTiles(scene).length);
+    },
+  );
 });
 
 describe('placeholder bands', () => {
+  const flingPastTiles = async (): Promise<Scene> =>
+    scrollDown(await restAtOffsets(0), { y: 2000, speed: 8000 });
+
   it('keeps every pane once a fast fling from rest has passed the tiles', async () => {
-    const scene = scrollDown(await restAtOffsets(0), { y: 2000, speed: 8000 });
+    const scene = await flingPastTiles();
     expect(scrollDown(scene, { y: 4800, speed: 8000 }).panes).toBe(scene.panes);
   });
 
   it('adds bands when a fast fling passes the prefetched ones', async () => {
-    const scene = scrollDown(await restAtOffsets(0), { y: 9600, speed: 8000 });
+    const scene = scrollDown(await flingPastTiles(), { y: 9600, speed: 8000 });
     expect(scene.panes[0]?.bandIndexes).toContain(30);
   });
 
   it('moves the mounted area at the top speed of a selection drag', async () => {
-    const scene = scrollDown(await restAtOffsets(0), { y: 2560, speed: 1536 });
+    const scene = scrollDown(await flingPastTiles(), { y: 2560, speed: 1536 });
+    expect(scene.panes[0]?.mountedBounds.y).toBe(2400);
+  });
+
+  it('moves the mounted area when a fast fling reaches a picture', async () => {
+    const workbook = await loadWorkbook(await buildXlsx());
+    const sheet = getSheetAt(workbook);
+    const entry = insertPhotos(workbook, sheet, createInsertions('B140'), {
+      size: { sizeMode: 'fill' },
+    });
+    const restingScene = advanceScene(createScene(applyEntry(sheet, entry)), { canPrefetch: true });
+    const sceneWithoutTiles = scrollDown(restingScene, { y: 1800, speed: 8000 });
+
+    const scene = scrollDown(sceneWithoutTiles, { y: 2560, speed: 8000 });
+
     expect(scene.panes[0]?.mountedBounds.y).toBe(2400);
   });
 

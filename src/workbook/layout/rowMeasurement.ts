@@ -15,6 +15,8 @@ interface ViewState {
 
 /** In sheet px: more than the overscan and one tile. */
 const MEASURED_MARGIN = 320;
+/** In sheet px: the overscan and two tiles, because the prefetched screenful is also whole tiles. */
+const PREFETCH_MARGIN = 420;
 
 const cachedRowsBySource = new WeakMap<CellSource, Set<number>>();
 
@@ -71,4 +73,4 @@ export const measurePrefetchRows = (
   state: ViewState,
   canParseRow: FrameBudget['canParseRow'],
 ): SheetLayout | null =>
-  measureRowsWithin(state, MEASURED_MARGIN + getViewHeight(state), canParseRow);
+  measureRowsWithin(state, PREFETCH_MARGIN + getViewHeight(state), canParseRow);

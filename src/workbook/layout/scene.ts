@@ -7,7 +7,7 @@ import { type PaneScene, updatePane } from './paneScene';
 import { measureMountedRows, measurePrefetchRows } from './rowMeasurement';
 import { isFastFling, isTooFastToLoadPictures, isTooFastToRead } from './scrollSpeed';
 import type { SheetLayout } from './sheetAxes';
-import type { TileRequest } from './tileCache';
+import { type TileRequest, updateTileCache } from './tileCache';
 import type { TileContext } from './tileTexts';
 import { clampViewport, type GridMetrics, type Viewport } from './viewport';
 
@@ -84,22 +84,25 @@ export const updateScene = (
     createdViewCount: 0,
     mountedViewCount: 0,
     hasDeferredTiles: false,
-    hasBlankArea: isFastFling(input),
+    hasBlankArea: false,
   };
   // The frozen panes are small and drawn last, and take from the budget first.
   const views = listPaneViews(layout, metrics, clampViewport(input.viewport, metrics)).reverse();
-  const request = {
-    zoom,
-    velocity: input.velocity,
+  const flags = {
     canPrefetch,
     isFastFling: isFastFling(input),
     canLoadPictures: !isTooFastToLoadPictures(input),
   };
-  const panes = views.map((view) => {
+  const updates = views.map((view) => {
     const previousPane = previous?.panes.find(({ key }) => key === view.key);
     const context = createTileContext({ ...input, layout }, view, previousPane?.context);
-    return updatePane(previousPane, { ...request, context, view }, budget);
+    const tileRequest = { context, view, zoom, velocity: input.velocity };
+    const requiredTiles = updateTileCache(previousPane?.tiles ?? new Map(), tileRequest, budget);
+    return { previousPane, request: { ...tileRequest, ...flags, requiredTiles } };
   });
+  const panes = updates.map(({ previousPane, request }) =>
+    updatePane(previousPane, request, budget),
+  );
   const scene = {
     layout,
     metrics,
@@ -108,7 +111,7 @@ export const updateScene = (
   };
   return {
     scene: reuseIfSameFields(scene, previous),
-    // What scrolling has postponed needs one more update at rest.
+    // Prefetching is the last step, and runs only at rest.
     isComplete: canPrefetch && !budget.hasDeferredTiles,
     hasBlankArea: budget.hasBlankArea,
   };

@@ -11,6 +11,7 @@ import {
 import { computeGridMetrics, type GridFrame } from './gridMetrics';
 import type { GridView } from './hitTest';
 import { getRevealingViewport } from './reveal';
+import { measurePrefetchRows } from './rowMeasurement';
 import { type Scene, type SceneInput, updateScene } from './scene';
 import { getRangeBounds, measureRows, updateSheetLayout } from './sheetAxes';
 import { VelocityTracker } from './velocityTracker';
@@ -73,7 +74,9 @@ export class SceneController {
 
   /** Measures the rows around `range` first, so that it does not move when it is scrolled to. */
   findRevealingViewport(range: Range): Viewport {
-    const { layout, frame, viewport } = this.state;
+    const { frame, viewport } = this.state;
+    // An update can still measure these rows before the new viewport is reported.
+    const layout = measurePrefetchRows(this.state, () => true) ?? this.state.layout;
     const { y } = getRangeBounds(layout, range);
     const viewHeight = frame.size.height / viewport.zoom;
     const span = { top: y - viewHeight, bottom: y + viewHeight, fixedY: viewport.y };

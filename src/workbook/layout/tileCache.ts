@@ -3,7 +3,6 @@ import sortBy from 'lodash/sortBy';
 
 import type { FrameBudget } from './frameBudget';
 import type { PaneView } from './panes';
-import { listPrefetchAddresses, type ScrollDirection } from './prefetch';
 import { intersectRectangles, type Point } from './rectangle';
 import { buildTile, refreshTile, type Tile, type TileContent } from './tile';
 import { listTileAddresses, type TileAddress } from './tileGrid';
@@ -28,15 +27,10 @@ export interface TileRequest {
   zoom: number;
   /** In sheet px per second, or null while the sheet rests. */
   velocity: Point | null;
-  direction: ScrollDirection;
-  /** Whether to build the tiles of the next screenful in `direction`. */
-  canPrefetch: boolean;
 }
 
 /** Past this, only visible tiles are mounted. With headers and selection, it stays under 2,000 views. */
 const MAX_TILE_VIEW_COUNT = 1400;
-/** Past this, the next screenful is not mounted. It leaves room for the visible tiles of other panes. */
-const MAX_PREFETCH_VIEW_COUNT = 800;
 
 /** The `Svg`, its group, the grid lines and the container of the texts. */
 const FIXED_VIEWS_PER_TILE = 4;
@@ -77,6 +71,21 @@ const buildTileWithinBudget = (
   return tile;
 };
 
+/** Refreshes or builds the tile at `address`, and counts it as mounted. */
+export const acquireTile = (
+  cache: TileCache,
+  request: TileRequest,
+  address: TileAddress,
+  budget: ViewBudget,
+): Tile | undefined => {
+  const cachedTile = cache.get(address.key);
+  const tile = cachedTile
+    ? refreshTile(request.context, cachedTile)
+    : buildTileWithinBudget(request, address, budget);
+  if (tile) budget.mountedViewCount += countViews(tile.content);
+  return tile;
+};
+
 /** The visible tiles of other zooms that show where `missingAddresses` are still blank. */
 const listFallbackTiles = (
   cache: TileCache,
@@ -92,36 +101,25 @@ const listFallbackTiles = (
     )
     .map(([key, tile]) => [key, refreshTile(context, tile)]);
 
-/** Spends `budget` on the visible tiles, then on the overscan area, then on the next screenful. */
+/** Drops the tiles that have left the overscan area, and builds missing ones, visible ones first. */
 export const updateTileCache = (
   cache: TileCache,
   request: TileRequest,
   budget: ViewBudget,
 ): TileCache => {
-  const { context, view, zoom, direction, canPrefetch } = request;
+  const { view, zoom } = request;
   const addresses = listTileAddresses(view.overscanBounds, zoom);
   const [visibleAddresses, overscanAddresses] = partition(addresses, (address) =>
     isVisible(address, view),
   );
-  const prefetchAddresses = listPrefetchAddresses(view, zoom, direction).filter(
-    ({ key }) => canPrefetch || cache.has(key),
-  );
   const tiles = new Map<string, Tile>();
   const addTile = (address: TileAddress): void => {
-    const cachedTile = cache.get(address.key);
-    const tile = cachedTile
-      ? refreshTile(context, cachedTile)
-      : buildTileWithinBudget(request, address, budget);
-    if (!tile) return;
-    tiles.set(address.key, tile);
-    budget.mountedViewCount += countViews(tile.content);
+    const tile = acquireTile(cache, request, address, budget);
+    if (tile) tiles.set(address.key, tile);
   };
   sortByRemainingTime(visibleAddresses, request.velocity).forEach(addTile);
   for (const address of overscanAddresses) {
     if (budget.mountedViewCount < MAX_TILE_VIEW_COUNT) addTile(address);
-  }
-  for (const address of prefetchAddresses) {
-    if (budget.mountedViewCount < MAX_PREFETCH_VIEW_COUNT) addTile(address);
   }
 
   const missingAddresses = visibleAddresses.filter(({ key }) => !tiles.has(key));

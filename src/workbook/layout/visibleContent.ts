@@ -10,7 +10,7 @@ import type { PositionedText } from './tileTexts';
 /** The texts that reach into a visible tile from a tile that is not mounted. */
 export const listDetachedTexts = (
   cache: TileCache,
-  { view, zoom }: Pick<TileRequest, 'view' | 'zoom'>,
+  { view, zoom }: TileRequest,
 ): PositionedText[] =>
   uniqBy(
     [...cache.values()]
@@ -22,7 +22,7 @@ export const listDetachedTexts = (
 /** The media of the floating and in-cell pictures that are on screen. */
 export const listVisibleMedia = (
   cache: TileCache,
-  { context: { layout }, view: { visibleBounds } }: Pick<TileRequest, 'context' | 'view'>,
+  { context: { layout }, view: { visibleBounds } }: TileRequest,
 ): MediaReference[] => [
   ...findDrawingsInBounds(layout, getPictures(layout.sheet), visibleBounds).map(
     ({ drawing }) => drawing.media,
