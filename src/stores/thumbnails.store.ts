@@ -7,11 +7,11 @@ export type Thumbnail = { status: 'loading' | 'failed' } | { status: 'ready'; ur
 interface ThumbnailsStore {
   /** By `getThumbnailKey`. A thumbnail that is still loading has no entry. */
   thumbnails: ReadonlyMap<string, Thumbnail>;
-  /** The last request, which the next one waits for. */
+  /** The last request, which the next one waits for. It is null once all have finished. */
   lastRequest: Promise<void> | null;
   recordThumbnail: (key: string, thumbnail: Thumbnail) => void;
   removeThumbnails: (keyPrefix: string) => void;
-  setLastRequest: (lastRequest: Promise<void>) => void;
+  setLastRequest: (lastRequest: Promise<void> | null) => void;
 }
 
 export const useThumbnailsStore = create<ThumbnailsStore>()((set) => ({

@@ -40,6 +40,11 @@ it('keeps no full-size copy of package media', async () => {
   expect(newKeys).toEqual([expect.stringMatching(/\/100\.jpeg$/)]);
 });
 
+it('has no last request once all have finished', async () => {
+  await requestFirstPicture(await openWithPicture());
+  expect(useThumbnailsStore.getState().lastRequest).toBeNull();
+});
+
 it('renders once for two requests', async () => {
   const device = await openWithPicture();
   await Promise.all([requestFirstPicture(device), requestFirstPicture(device)]);

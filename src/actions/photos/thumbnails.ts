@@ -103,7 +103,9 @@ export const requestThumbnail = (
     if (isSessionOpen()) recordThumbnail(key, thumbnail);
   });
   setLastRequest(request);
-  return request;
+  return request.then(() => {
+    if (useThumbnailsStore.getState().lastRequest === request) setLastRequest(null);
+  });
 };
 
 export const deleteThumbnails = (

@@ -2,6 +2,7 @@ import { useEffect, useLayoutEffect, useState, useSyncExternalStore } from 'reac
 import { PixelRatio } from 'react-native';
 
 import { useStaleCellsStore } from '@/stores/staleCells.store';
+import { useThumbnailsStore } from '@/stores/thumbnails.store';
 import { useViewportStore } from '@/stores/viewport.store';
 import { useSession, useWorkbookStore } from '@/stores/workbook.store';
 import type { GridFrame } from '@/workbook/layout/gridMetrics';
@@ -44,6 +45,13 @@ export const useScene = (
   useLayoutEffect(
     () => controller.setContent(sheet, staleCells, frame),
     [controller, sheet, staleCells, frame],
+  );
+  useLayoutEffect(
+    () =>
+      useThumbnailsStore.subscribe(({ lastRequest }) =>
+        controller.setLoadingPictures(lastRequest !== null),
+      ),
+    [controller],
   );
   useSaveViewportOnUnmount(controller, sheet.id);
 

@@ -29,7 +29,7 @@ export interface SceneInput
   viewport: Viewport;
   isPinching: boolean;
   velocity: TileRequest['velocity'];
-  /** True once the sheet rests and its visible tiles are mounted. */
+  /** True once the sheet rests and everything visible is drawn. */
   canPrefetch: boolean;
 }
 
@@ -103,6 +103,7 @@ export const updateScene = (
   const panes = updates.map(({ previousPane, request }) =>
     updatePane(previousPane, request, budget),
   );
+  const areRowsMeasured = input.canPrefetch ? canPrefetch : canBuildTiles;
   const scene = {
     layout,
     metrics,
@@ -111,8 +112,8 @@ export const updateScene = (
   };
   return {
     scene: reuseIfSameFields(scene, previous),
-    // Prefetching is the last step, and runs only at rest.
-    isComplete: canPrefetch && !budget.hasDeferredTiles,
+    // What scrolling has postponed needs one more update at rest.
+    isComplete: !input.velocity && areRowsMeasured && !budget.hasDeferredTiles,
     hasBlankArea: budget.hasBlankArea,
   };
 };

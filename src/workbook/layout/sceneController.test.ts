@@ -43,6 +43,24 @@ it('mounts the next screenful while the sheet rests', async () => {
   expect(listDrawnReferences(controller.getScene())).toEqual(['A70']);
 });
 
+it('mounts nothing ahead while visible pictures are loading', async () => {
+  const controller = startController(await buildSheet({ cells: { A70: 'Pump' } }));
+  controller.setLoadingPictures(true);
+  jest.advanceTimersByTime(5000);
+  expect(listDrawnReferences(controller.getScene())).toEqual([]);
+});
+
+it('mounts the next screenful once visible pictures have loaded', async () => {
+  const controller = startController(await buildSheet({ cells: { A70: 'Pump' } }));
+  controller.setLoadingPictures(true);
+  jest.advanceTimersByTime(5000);
+
+  controller.setLoadingPictures(false);
+  jest.advanceTimersByTime(5000);
+
+  expect(listDrawnReferences(controller.getScene())).toEqual(['A70']);
+});
+
 it('requests no further update once the next screenful is mounted', async () => {
   startController(await buildSheet({}));
   jest.advanceTimersByTime(5000);

@@ -29,6 +29,7 @@ export class SceneController {
   private isUpdateRequested = false;
   private readonly velocityTracker: VelocityTracker;
   private hasBlankArea = true;
+  private isLoadingPictures = false;
   private renderedScene: Scene | null = null;
 
   constructor(private state: SceneState) {
@@ -54,6 +55,12 @@ export class SceneController {
     this.state = { ...this.state, viewport, isPinching };
     this.requestUpdate();
   };
+
+  /** Prefetching waits for the visible pictures, which need the same thread. */
+  setLoadingPictures(isLoadingPictures: boolean): void {
+    this.isLoadingPictures = isLoadingPictures;
+    if (!isLoadingPictures) this.requestUpdate();
+  }
 
   /** The next scene waits for this call, so that React never has more than one step to commit. */
   markSceneRendered(scene: Scene): void {
@@ -108,16 +115,18 @@ export class SceneController {
     const velocity = this.velocityTracker.trackViewport(this.state.viewport, Date.now());
     // After a jump or a pinch nothing is moving, and filling the screen matters more than frame rate.
     const limits = !velocity && this.hasBlankArea ? FULL_SCREEN_LIMITS : SCROLLING_LIMITS;
+    const canPrefetch = !velocity && !this.hasBlankArea && !this.isLoadingPictures;
     const state = { ...this.state, ...changes };
     const { scene, isComplete, hasBlankArea } = updateScene(this.scene, {
       ...state,
       velocity,
-      canPrefetch: !velocity && !this.hasBlankArea,
+      canPrefetch,
       ...startFrameBudget(limits),
     });
     this.hasBlankArea = hasBlankArea;
     this.state = { ...state, layout: scene.layout };
-    if (!isComplete) this.requestUpdate();
+    const isPrefetchPending = !canPrefetch && !this.isLoadingPictures;
+    if (!isComplete || isPrefetchPending) this.requestUpdate();
     if (scene === this.scene) return;
     this.scene = scene;
     this.listeners.forEach((listener) => listener(changes !== undefined));
