@@ -43,6 +43,7 @@ it('mounts fewer than 2,000 views on a dense sheet with frozen panes at 50% zoom
   await dragPoint({ x: 380, y: 600 }, { x: 72, y: 130 });
   await waitForGrid();
 
+  expect(screen.getByLabelText('U107, u107')).toBeOnTheScreen();
   expect(countViews()).toBeLessThan(2000);
 });
 
