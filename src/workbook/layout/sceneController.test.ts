@@ -25,6 +25,7 @@ const startController = (sheet: Sheet): SceneController => {
 
 afterEach(() => {
   jest.useRealTimers();
+  // Loading the next test's workbook needs a scheduler that resumes tasks.
   setTaskScheduler((resumeTask) => setTimeout(resumeTask));
 });
 

@@ -29,7 +29,7 @@ export interface TileRequest {
   velocity: Point | null;
 }
 
-/** Past this, only visible tiles are mounted. With headers and selection, it stays under 2,000 views. */
+/** Past this, only visible tiles are mounted. It keeps the app under 2,000 views at 50% zoom. */
 const MAX_TILE_VIEW_COUNT = 1400;
 
 /** The `Svg`, its group, the grid lines and the container of the texts. */
@@ -38,7 +38,7 @@ const FIXED_VIEWS_PER_TILE = 4;
 const countViews = ({ paths, texts }: TileContent): number =>
   FIXED_VIEWS_PER_TILE + paths.fills.length + paths.borders.length + texts.length;
 
-export const isVisible = ({ bounds }: TileAddress, view: PaneView): boolean =>
+export const isTileVisible = ({ bounds }: TileAddress, view: PaneView): boolean =>
   intersectRectangles(bounds, view.visibleBounds) !== null;
 
 /** True for a tile that is visible, or that the viewport is moving toward. */
@@ -96,7 +96,7 @@ const listFallbackTiles = (
     .filter(
       ([, { content }]) =>
         content.zoom !== zoom &&
-        isVisible(content, view) &&
+        isTileVisible(content, view) &&
         missingAddresses.some(({ bounds }) => intersectRectangles(bounds, content.bounds)),
     )
     .map(([key, tile]) => [key, refreshTile(context, tile)]);
@@ -110,7 +110,7 @@ export const updateTileCache = (
   const { view, zoom } = request;
   const addresses = listTileAddresses(view.overscanBounds, zoom);
   const [visibleAddresses, overscanAddresses] = partition(addresses, (address) =>
-    isVisible(address, view),
+    isTileVisible(address, view),
   );
   const tiles = new Map<string, Tile>();
   const addTile = (address: TileAddress): void => {

@@ -4,7 +4,7 @@ import type { MediaReference } from '../drawing';
 import { getPictures } from '../pictures';
 import { findDrawingsInBounds } from './drawingBounds';
 import { intersectRectangles } from './rectangle';
-import { isVisible, type TileCache, type TileRequest } from './tileCache';
+import { isTileVisible, type TileCache, type TileRequest } from './tileCache';
 import type { PositionedText } from './tileTexts';
 
 /** The texts that reach into a visible tile from a tile that is not mounted. */
@@ -14,7 +14,7 @@ export const listDetachedTexts = (
 ): PositionedText[] =>
   uniqBy(
     [...cache.values()]
-      .filter(({ content }) => content.zoom === zoom && isVisible(content, view))
+      .filter(({ content }) => content.zoom === zoom && isTileVisible(content, view))
       .flatMap(({ incomingTexts }) => incomingTexts.filter(({ ownerKey }) => !cache.has(ownerKey))),
     ({ reference }) => reference,
   );
